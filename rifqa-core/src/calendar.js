@@ -1,0 +1,43 @@
+import { TZDate } from '@date-fns/tz';
+import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
+
+// A "day" is a YYYY-MM-DD string. An "instant" is a Date, an ISO 8601 string or epoch milliseconds.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const padTwoDigits = (value) => String(value).padStart(2, '0');
+
+/** Returns a Date whose getters read the wall clock of `timezone`. */
+export function toZonedDate(instant, timezone) {
+  return new TZDate(new Date(instant).getTime(), timezone);
+}
+
+export function getDayInZone(instant, timezone) {
+  const date = toZonedDate(instant, timezone);
+  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
+}
+
+/** Returns the wall-clock time as HH:mm. */
+export function getTimeInZone(instant, timezone) {
+  const date = toZonedDate(instant, timezone);
+  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
+}
+
+/** Returns the instant at which the wall clock of `timezone` shows `day` and `time` (HH:mm). */
+export function getInstantInZone(day, time, timezone) {
+  const [year, month, dayOfMonth] = day.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(new TZDate(year, month - 1, dayOfMonth, hours, minutes, timezone).getTime());
+}
+
+export function addCalendarDays(day, dayCount) {
+  return parseDate(day).add({ days: dayCount }).toString();
+}
+
+/** Returns the Umm al-Qura date of `day`. `month` is 1-based. */
+export function toHijriDate(day) {
+  const hijri = toCalendar(parseDate(day), new IslamicUmalquraCalendar());
+  return { year: hijri.year, month: hijri.month, day: hijri.day };
+}

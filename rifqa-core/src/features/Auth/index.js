@@ -1,0 +1,2 @@
+export * from './auth.refusals.js';
+export * from './auth.schemas.js';

@@ -1,0 +1,28 @@
+const HTML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+class SafeHtml {
+  constructor(markup) {
+    this.markup = markup;
+  }
+
+  toString() {
+    return this.markup;
+  }
+}
+
+function renderValue(value) {
+  if (value instanceof SafeHtml) return value.markup;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  if (value === null || value === undefined || value === false) return '';
+  return String(value).replace(/[&<>"']/g, (character) => HTML_ENTITIES[character]);
+}
+
+/** Template tag that escapes every interpolated value except nested `html` results. */
+export function html(strings, ...values) {
+  return new SafeHtml(strings.map((text, index) => text + renderValue(values[index])).join(''));
+}
+
+/** Exempts `markup` from escaping. It must not contain unescaped user input. */
+export function trustHtml(markup) {
+  return new SafeHtml(markup);
+}
