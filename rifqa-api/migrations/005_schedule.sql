@@ -1,0 +1,30 @@
+CREATE TABLE activities (
+  association_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  season_id uuid NOT NULL,
+  title text NOT NULL,
+  type text NOT NULL CHECK (type IN ('activity', 'trip')),
+  place text NOT NULL,
+  starts_at timestamptz NOT NULL,
+  ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
+  status text NOT NULL DEFAULT 'scheduled' CHECK (status IN ('scheduled', 'cancelled')),
+  PRIMARY KEY (association_id, id),
+  FOREIGN KEY (association_id, season_id) REFERENCES seasons
+);
+CREATE INDEX activities_by_start ON activities (association_id, season_id, starts_at);
+
+CREATE TABLE excuses (
+  association_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  seq bigint GENERATED ALWAYS AS IDENTITY,
+  activity_id uuid NOT NULL,
+  person_id uuid NOT NULL,
+  reason text NOT NULL,
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected')),
+  decided_by uuid,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (association_id, id),
+  FOREIGN KEY (association_id, activity_id) REFERENCES activities,
+  FOREIGN KEY (association_id, person_id) REFERENCES people,
+  FOREIGN KEY (association_id, decided_by) REFERENCES people
+);
