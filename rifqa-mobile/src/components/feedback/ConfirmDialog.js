@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { create } from 'zustand';
+import { SHADOWS } from '../../constants/theme';
+import { getDirectionProps } from '../../services/appearance';
+import { AppText } from '../display/AppText';
+import { IconBadge } from '../display/IconBadge';
+import { Button } from '../forms/Button';
+import { useTheme } from '../layout/ThemedRoot';
+
+const useDialogStore = create(() => ({ dialog: null }));
+
+/**
+ * Asks the user and resolves to true when they confirm. `options` is
+ * `{ title, message?, content?, confirmLabel, cancelLabel?, icon?, tone? }`; use tone 'danger'
+ * for destructive steps.
+ */
+export function confirmAction(options) {
+  Keyboard.dismiss();
+  useDialogStore.getState().dialog?.resolve(false);
+  return new Promise((resolve) => {
+    useDialogStore.setState({ dialog: { ...options, resolve } });
+  });
+}
+
+export function ConfirmDialogHost() {
+  const { t } = useTranslation();
+  const { direction } = useTheme();
+  const dialog = useDialogStore((state) => state.dialog);
+  if (!dialog) return null;
+  const {
+    title,
+    message,
+    content,
+    confirmLabel,
+    cancelLabel = t('common.cancel'),
+    icon = 'help-circle',
+    tone = 'primary',
+  } = dialog;
+
+  function closeDialog(isConfirmed) {
+    useDialogStore.setState({ dialog: null });
+    dialog.resolve(isConfirmed);
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={() => closeDialog(false)}
+    >
+      <View className="flex-1 bg-black/60" {...getDirectionProps(direction)}>
+        <ScrollView contentContainerClassName="grow items-center justify-center p-5">
+          <View
+            className="w-full max-w-sm gap-3 rounded-dialog border border-border bg-card p-6"
+            style={SHADOWS.floating}
+          >
+            <View className="items-center">
+              <IconBadge icon={icon} tone={tone} size={68} />
+            </View>
+            <AppText role="heading" variant="heading" align="center">
+              {title}
+            </AppText>
+            {message ? (
+              <AppText tone="muted" align="center">
+                {message}
+              </AppText>
+            ) : null}
+            {content}
+            <Button
+              className="mt-2"
+              label={confirmLabel}
+              variant={tone === 'danger' ? 'danger' : 'primary'}
+              onPress={() => closeDialog(true)}
+            />
+            <Button label={cancelLabel} variant="plain" onPress={() => closeDialog(false)} />
+          </View>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}

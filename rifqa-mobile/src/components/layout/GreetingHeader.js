@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePerson } from '../../services/accountStore';
+import { AppText } from '../display/AppText';
+import { AvatarPortrait } from '../display/AvatarPortrait';
+import { Tag } from '../display/Tag';
+
+/** The header of a home screen. Pass it as a Screen's `header`. */
+export function GreetingHeader({ actions }) {
+  const { t } = useTranslation();
+  const person = usePerson();
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <View className="flex-row items-center gap-2">
+          <AppText variant="caption" tone="muted">
+            {t('common.greeting')}
+          </AppText>
+          <Tag label={t(`roles.${person.role}`)} />
+        </View>
+        <AppText role="heading" variant="title" numberOfLines={1}>
+          {person.displayName}
+        </AppText>
+      </View>
+      {actions ?? <AvatarPortrait avatar={person.avatar} size={52} />}
+    </View>
+  );
+}

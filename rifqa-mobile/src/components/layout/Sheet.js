@@ -1,0 +1,90 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDismissKey } from '../../services/dismissKey';
+import { AppText } from '../display/AppText';
+import { IconButton } from '../forms/IconButton';
+import { CONTENT_CLASSES, useBottomMargin } from './ScreenFrame';
+
+const ANIMATION_CONFIG = { duration: 180 };
+const TOP_MARGIN = 24;
+
+export const IsSheetContext = createContext(false);
+
+function SheetBackdrop(props) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground() {
+  return <View className="absolute inset-0 rounded-t-dialog bg-background" />;
+}
+
+function SheetHandle() {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-muted/40" />;
+}
+
+/** A bottom sheet that is open while mounted: `{isOpen ? <Sheet onClose={close} /> : null}`. */
+export function Sheet({ title, onClose, children }) {
+  const { t } = useTranslation();
+  const modalRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomMargin();
+  // The sheet renders in a portal, outside its screen's navigation context.
+  const navigation = useContext(NavigationContext);
+  useDismissKey(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current.present();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The library also reports a dismissal after unmount, when another sheet may be open.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      topInset={insets.top + TOP_MARGIN}
+      animationConfigs={ANIMATION_CONFIG}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className={`${CONTENT_CLASSES} gap-4`}
+          style={{ paddingBottom }}
+        >
+          <View className="flex-row items-center gap-3">
+            <AppText role="heading" variant="heading" className="flex-1">
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <NavigationContext value={navigation}>
+            <IsSheetContext value>{children}</IsSheetContext>
+          </NavigationContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { RoleTabs } from './RoleTabs';
+import { listPermittedScreens } from './screenAccess';
+
+const Stack = createNativeStackNavigator();
+
+/** The navigator of `person`'s role: its tabs, and above them every screen they may open. */
+export function RoleStack({ person }) {
+  const { t } = useTranslation();
+  return (
+    <Stack.Navigator
+      initialRouteName={person ? 'Tabs' : 'SignIn'}
+      screenOptions={{ headerShown: false }}
+    >
+      {person ? <Stack.Screen name="Tabs" component={RoleTabs} /> : null}
+      {listPermittedScreens(person).map(({ name, titleKey, getComponent }) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          options={{ title: t(titleKey) }}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,26 @@
+import { hasPermission } from 'rifqa-core';
+import { FEATURES } from './features';
+import { ROLE_LAYOUTS } from './roleLayouts';
+
+const FEATURE_SCREENS = FEATURES.flatMap((feature) => feature.screens);
+
+export function findScreens(screenNames) {
+  return screenNames.flatMap((name) => FEATURE_SCREENS.filter((screen) => screen.name === name));
+}
+
+/** Returns the screens that `person` (null when signed out) can open. */
+export function listPermittedScreens(person) {
+  return FEATURE_SCREENS.filter(
+    (screen) => hasPermission(person, screen.permission) && !(person && screen.isSignedOutOnly),
+  );
+}
+
+/** Returns the non-empty sections of the More tab, without the screens that have a tab. */
+export function listMenuSections(person) {
+  const { tabNames, menuSections } = ROLE_LAYOUTS[person.role];
+  const isListed = (screen) =>
+    hasPermission(person, screen.permission) && !tabNames.includes(screen.name);
+  return menuSections
+    .map((section) => ({ ...section, screens: findScreens(section.screenNames).filter(isListed) }))
+    .filter((section) => section.screens.length > 0);
+}

@@ -1,0 +1,58 @@
+import { createContext, useContext } from 'react';
+import { hasPermission } from 'rifqa-core';
+import { deleteTokens, writeTokens } from './credentials';
+import { createPersistedStore } from './persistedStore';
+import { deleteQueryCache } from './queryCache';
+
+/**
+ * `accounts` maps the id of each person signed in on this device to their `GET /me` profile.
+ * `viewedSeason` is set while an admin reads a season other than the current one.
+ */
+export const useAccountStore = createPersistedStore(
+  'accounts',
+  { accounts: {}, activeAccountId: null, viewedSeason: null },
+  { partialize: ({ accounts, activeAccountId }) => ({ accounts, activeAccountId }) },
+);
+
+export const PersonContext = createContext(null);
+
+/** Returns the active account's profile, or null when signed out. */
+export function usePerson() {
+  return useContext(PersonContext);
+}
+
+export function usePermission(permission) {
+  return hasPermission(usePerson(), permission);
+}
+
+/** Stores a sign-in response and makes its person the active account. */
+export async function addAccount({ person, ...tokens }) {
+  await writeTokens(person.id, tokens);
+  useAccountStore.setState(({ accounts }) => ({ accounts: { ...accounts, [person.id]: person } }));
+  switchAccount(person.id);
+}
+
+export function switchAccount(accountId) {
+  useAccountStore.setState({ activeAccountId: accountId, viewedSeason: null });
+}
+
+/** Ignores a `person` who has signed out since the profile was requested. */
+export function updateAccount(person) {
+  const { accounts } = useAccountStore.getState();
+  if (accounts[person.id])
+    useAccountStore.setState({ accounts: { ...accounts, [person.id]: person } });
+}
+
+export async function removeAccount(accountId) {
+  useAccountStore.setState((state) => {
+    const { [accountId]: _removed, ...accounts } = state.accounts;
+    if (state.activeAccountId !== accountId) return { accounts };
+    return { accounts, activeAccountId: Object.keys(accounts)[0] ?? null, viewedSeason: null };
+  });
+  await Promise.all([deleteTokens(accountId), deleteQueryCache(accountId)]);
+}
+
+/** Pass `{ id, name }` to read that season, or null to return to the current one. */
+export function setViewedSeason(viewedSeason) {
+  useAccountStore.setState({ viewedSeason });
+}
