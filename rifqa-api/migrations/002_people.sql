@@ -23,6 +23,7 @@ CREATE TABLE people (
 );
 -- Sign-in takes no association, so an admin's email is unique across all of them.
 CREATE UNIQUE INDEX people_admin_email_unique ON people (email) WHERE role = 'admin';
+CREATE INDEX people_by_name ON people (association_id, search_name, id);
 
 -- A student's or supervisor's team, committee and wallet in one season.
 CREATE TABLE memberships (

@@ -1,0 +1,2 @@
+export * from './cardDistribution.refusals.js';
+export * from './cardDistribution.schemas.js';

@@ -1,0 +1,11 @@
+import { defineRefusals } from '../../refusals.js';
+
+export const participantsRefusals = defineRefusals({
+  ADMIN_NOT_MANAGEABLE: [
+    403,
+    'Changing an admin needs managePermissions and all of their abilities',
+  ],
+  ADMIN_HAS_NO_CARD: [409, 'An admin has no card'],
+  CARD_NOT_ACTIVE: [409, 'The card is revoked'],
+  HAS_SEASON_RECORDS: [409, 'The person already has records in this season'],
+});
