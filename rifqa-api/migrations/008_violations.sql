@@ -18,3 +18,14 @@ CREATE TABLE violations (
   FOREIGN KEY (association_id, by_id) REFERENCES people
 );
 CREATE INDEX violations_by_person ON violations (association_id, season_id, person_id);
+CREATE INDEX violations_by_season ON violations (association_id, season_id, seq);
+
+-- Suggestions for the violation form. A violation copies the name, so a type can be deleted.
+CREATE TABLE violation_types (
+  association_id uuid NOT NULL REFERENCES associations,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  fine_coins integer NOT NULL CHECK (fine_coins >= 0),
+  PRIMARY KEY (association_id, id),
+  CONSTRAINT violation_types_name_unique UNIQUE (association_id, name)
+);

@@ -14,3 +14,4 @@ CREATE TABLE follow_ups (
   FOREIGN KEY (association_id, supervisor_id) REFERENCES people
 );
 CREATE INDEX follow_ups_by_student ON follow_ups (association_id, season_id, student_id);
+CREATE INDEX follow_ups_by_season ON follow_ups (association_id, season_id, seq);

@@ -1,3 +1,6 @@
+import { createItemRoutes } from './items.routes.js';
+import { createOrderRoutes } from './orders.routes.js';
+
 export function createStoreRoutes() {
-  return [];
+  return [...createItemRoutes(), ...createOrderRoutes()];
 }

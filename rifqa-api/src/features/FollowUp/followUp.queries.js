@@ -1,0 +1,72 @@
+import {
+  CONSECUTIVE_ABSENCE_THRESHOLD,
+  STUDENT_FLAGS,
+  UNREWARDED_DAY_THRESHOLD,
+} from 'rifqa-core/FollowUp';
+
+// One boolean column for each of STUDENT_FLAGS.
+// - An activity counts once it has ended with somebody present. An approved excuse is no absence.
+// - A reward is a grant that was not undone, an honour or a certificate.
+const SELECT_FLAG_COLUMNS = `
+  WITH recent_activity AS MATERIALIZED (
+    SELECT id, starts_at FROM activities activity
+    WHERE (association_id, season_id, status) = ($1, $2, 'scheduled') AND ends_at <= $4
+      AND EXISTS (SELECT FROM attendance
+                  WHERE (association_id, activity_id, status) = ($1, activity.id, 'present'))
+    ORDER BY starts_at DESC
+    LIMIT $5
+  ), reward_period AS MATERIALIZED (
+    SELECT least($4, closed_at) - make_interval(hours => 24 * $6) AS starts_at,
+           start_date::timestamp AT TIME ZONE timezone AS season_starts_at
+    FROM seasons WHERE (association_id, id) = ($1, $2)
+  ), rewarded_person AS (
+    SELECT txn.to_id AS id FROM coin_txns txn
+    WHERE (txn.association_id, txn.season_id, txn.kind) = ($1, $2, 'grant')
+      AND txn.to_id IS NOT NULL AND ($3::uuid[] IS NULL OR txn.to_id = ANY ($3))
+      AND txn.created_at > (SELECT starts_at FROM reward_period)
+      AND NOT EXISTS (SELECT FROM coin_txns WHERE (association_id, refund_of_id) = ($1, txn.id))
+    UNION
+    SELECT person_id FROM posts
+    WHERE (association_id, season_id) = ($1, $2) AND type IN ('honour', 'certificate')
+      AND person_id IS NOT NULL AND published_at > (SELECT starts_at FROM reward_period)
+  )
+  SELECT membership.person_id,
+    (SELECT count(*) = $5 FROM recent_activity
+     WHERE recent_activity.starts_at >= membership.joined_at
+       AND (recent_activity.id, membership.person_id) NOT IN (
+         SELECT activity_id, person_id FROM attendance
+         WHERE association_id = $1 AND activity_id IN (SELECT id FROM recent_activity)
+           AND ($3 IS NULL OR person_id = ANY ($3)))
+    ) AS repeated_absence,
+    greatest(membership.joined_at, reward_period.season_starts_at) <= reward_period.starts_at
+      AND membership.person_id NOT IN (SELECT id FROM rewarded_person) AS unrewarded,
+    membership.person_id IN (
+      SELECT student_id FROM follow_ups WHERE (association_id, season_id, status) = ($1, $2, 'open')
+    ) AS open_note,
+    membership.person_id IN (
+      SELECT buyer_id FROM orders WHERE (association_id, season_id, status) = ($1, $2, 'pending')
+    ) AS pending_order
+  FROM memberships membership
+  JOIN people person ON (person.association_id, person.id) = ($1, membership.person_id)
+  CROSS JOIN reward_period
+  WHERE (membership.association_id, membership.season_id) = ($1, $2) AND person.role = 'student'
+    AND ($3 IS NULL OR membership.person_id = ANY ($3))`;
+
+/**
+ * Returns `{ personId, flags }` for each student among `personIds`, or for every student of the
+ * season when `personIds` is null. `flags` is a subset of STUDENT_FLAGS.
+ */
+export async function selectStudentFlags(executor, { associationId, seasonId, now }, personIds) {
+  const rows = await executor.queryRows(SELECT_FLAG_COLUMNS, [
+    associationId,
+    seasonId,
+    personIds,
+    now,
+    CONSECUTIVE_ABSENCE_THRESHOLD,
+    UNREWARDED_DAY_THRESHOLD,
+  ]);
+  return rows.map((row) => ({
+    personId: row.personId,
+    flags: STUDENT_FLAGS.filter((flag) => row[flag]),
+  }));
+}

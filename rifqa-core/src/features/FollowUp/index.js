@@ -1,0 +1,2 @@
+export * from './followUp.flags.js';
+export * from './followUp.schemas.js';

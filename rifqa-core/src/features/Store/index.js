@@ -1,0 +1,3 @@
+export * from './store.refusals.js';
+export * from './store.rules.js';
+export * from './store.schemas.js';

@@ -1,0 +1,1 @@
+export * from './violations.schemas.js';
