@@ -8,10 +8,16 @@ CREATE TABLE activities (
   starts_at timestamptz NOT NULL,
   ends_at timestamptz NOT NULL CHECK (ends_at > starts_at),
   status text NOT NULL DEFAULT 'scheduled' CHECK (status IN ('scheduled', 'cancelled')),
+  -- Shared by the occurrences of one repeated activity.
+  series_id uuid,
+  -- Set when the start was planned as an offset from a prayer.
+  start_prayer text CHECK (start_prayer IN ('fajr', 'dhuhr', 'asr', 'maghrib', 'isha')),
+  start_offset_minutes integer,
   PRIMARY KEY (association_id, id),
+  CHECK ((start_prayer IS NULL) = (start_offset_minutes IS NULL)),
   FOREIGN KEY (association_id, season_id) REFERENCES seasons
 );
-CREATE INDEX activities_by_start ON activities (association_id, season_id, starts_at);
+CREATE INDEX activities_by_start ON activities (association_id, season_id, starts_at, id);
 
 CREATE TABLE excuses (
   association_id uuid NOT NULL,
@@ -28,3 +34,10 @@ CREATE TABLE excuses (
   FOREIGN KEY (association_id, person_id) REFERENCES people,
   FOREIGN KEY (association_id, decided_by) REFERENCES people
 );
+-- A student may send a new excuse after a rejection.
+CREATE UNIQUE INDEX excuses_one_open ON excuses (association_id, activity_id, person_id)
+  WHERE status <> 'rejected';
+CREATE INDEX excuses_by_activity ON excuses (association_id, activity_id);
+CREATE INDEX excuses_by_person ON excuses (association_id, person_id, seq);
+CREATE INDEX excuses_by_seq ON excuses (association_id, seq);
+CREATE INDEX excuses_pending ON excuses (association_id) WHERE status = 'pending';

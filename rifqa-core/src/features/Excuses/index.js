@@ -1,0 +1,3 @@
+export * from './excuses.refusals.js';
+export * from './excuses.rules.js';
+export * from './excuses.schemas.js';
