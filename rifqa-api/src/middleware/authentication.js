@@ -5,11 +5,15 @@ const ACCESS_TOKEN_TTL_SECONDS = 15 * 60;
 
 const toEpochSeconds = (date) => Math.floor(date.getTime() / 1000);
 
+const MEMBERSHIP_AND_SEASON_COLUMNS = `
+  membership.team_id, membership.committee_id, membership.committee_role, membership.balance,
+  season.id AS season_id, season.status AS season_status, season.timezone, season.end_date,
+  season.salary_coins, season.next_salary_at, season.customs_rate_pct::float8`;
+
 // Runs on every request, so that revocation and permission changes take effect immediately.
 const SELECT_CALLER = `
   SELECT person.id, person.role, person.withdrawn_abilities, session.is_held,
-         membership.team_id, membership.committee_id, membership.committee_role, membership.balance,
-         season.id AS season_id, season.status AS season_status, season.timezone
+         ${MEMBERSHIP_AND_SEASON_COLUMNS}
   FROM sessions session
   JOIN people person ON (person.association_id, person.id) = ($1, session.person_id)
   JOIN associations association ON association.id = $1
@@ -23,8 +27,7 @@ const SELECT_CALLER = `
     AND (person.guest_expires_at IS NULL OR person.guest_expires_at > $3)`;
 
 const SELECT_LAST_MEMBERSHIP = `
-  SELECT membership.team_id, membership.committee_id, membership.committee_role, membership.balance,
-         season.id AS season_id, season.status AS season_status, season.timezone
+  SELECT ${MEMBERSHIP_AND_SEASON_COLUMNS}
   FROM memberships membership
   JOIN seasons season ON (season.association_id, season.id) = ($1, membership.season_id)
   WHERE (membership.association_id, membership.person_id) = ($1, $2) AND season.status = 'closed'
@@ -48,10 +51,28 @@ export async function loadCaller(database, { associationId, sessionId, now }) {
     const membership = await database.queryRow(SELECT_LAST_MEMBERSHIP, [associationId, row.id]);
     Object.assign(row, membership ?? { seasonId: null });
   }
-  const { seasonId, seasonStatus, timezone, ...person } = row;
   return {
-    caller: { ...person, associationId, sessionId },
-    currentSeason: seasonId && { id: seasonId, status: seasonStatus, timezone },
+    caller: {
+      associationId,
+      sessionId,
+      id: row.id,
+      role: row.role,
+      isHeld: row.isHeld,
+      withdrawnAbilities: row.withdrawnAbilities,
+      teamId: row.teamId,
+      committeeId: row.committeeId,
+      committeeRole: row.committeeRole,
+      balance: row.balance,
+    },
+    currentSeason: row.seasonId && {
+      id: row.seasonId,
+      status: row.seasonStatus,
+      timezone: row.timezone,
+      endDate: row.endDate,
+      salaryCoins: row.salaryCoins,
+      nextSalaryAt: row.nextSalaryAt,
+      customsRatePct: row.customsRatePct,
+    },
   };
 }
 

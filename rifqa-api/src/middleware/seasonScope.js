@@ -5,7 +5,7 @@ import { requireFound } from '../utils/requireFound.js';
 
 const seasonQuerySchema = z.object({ seasonId: idField() });
 
-/** Returns the `{ id, status, timezone }` that the request acts on; null before the first season. */
+/** Returns the season that the request acts on; null before the first season. */
 export async function resolveSeason({ database, request, caller }, route, currentSeason) {
   const isRead = route.method === 'GET';
   if ((route.requiresActiveSeason ?? !isRead) && currentSeason?.status !== 'active') {
@@ -16,7 +16,8 @@ export async function resolveSeason({ database, request, caller }, route, curren
   const { seasonId } = parseInput(seasonQuerySchema, request.query);
   return requireFound(
     await database.queryRow(
-      'SELECT id, status, timezone FROM seasons WHERE (association_id, id) = ($1, $2)',
+      `SELECT id, status, timezone, end_date, salary_coins, next_salary_at, customs_rate_pct::float8
+       FROM seasons WHERE (association_id, id) = ($1, $2)`,
       [caller.associationId, seasonId],
     ),
   );
