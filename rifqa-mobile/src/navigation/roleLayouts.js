@@ -14,6 +14,7 @@ const STAFF_SECTIONS = [
     tone: 'coin',
     screenNames: [
       'Counter',
+      'Orders',
       'StoreAdmin',
       'Ranking',
       'League',
@@ -42,7 +43,14 @@ export const ROLE_LAYOUTS = {
       {
         key: 'personal',
         tone: 'coin',
-        screenNames: ['AvatarEditor', 'MyCommittee', 'Excuses', 'MyOrders', 'Settings'],
+        screenNames: [
+          'AvatarEditor',
+          'MyCommittee',
+          'Excuses',
+          'MyOrders',
+          'MyViolations',
+          'Settings',
+        ],
       },
     ],
   },

@@ -1,0 +1,24 @@
+import { FormField } from './FormField';
+import { Input } from './Input';
+import { PillGroup } from './PillGroup';
+
+/** A TextField with `suggestions` (strings) that fill it with one tap. */
+export function SuggestedTextField({ suggestions, kind, ...fieldProps }) {
+  const options = suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }));
+  return (
+    <FormField {...fieldProps}>
+      {({ value, onChange, hasError }) => (
+        <>
+          <PillGroup options={options} value={value} onChange={onChange} />
+          <Input
+            label={fieldProps.label}
+            kind={kind}
+            value={value}
+            onChangeText={onChange}
+            hasError={hasError}
+          />
+        </>
+      )}
+    </FormField>
+  );
+}
