@@ -1,0 +1,3 @@
+export * from './rosterMatch.js';
+export * from './scan.refusals.js';
+export * from './scan.schemas.js';

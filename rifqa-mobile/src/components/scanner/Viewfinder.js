@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { PALETTE } from '../../constants/theme';
+
+const CORNER_PATH = 'M2 24V12A10 10 0 0 1 12 2H24';
+const CORNER_ANGLES = [0, 90, 180, 270];
+
+/** Corner marks over the camera preview, in the dark theme's colour for `tone`. */
+export function Viewfinder({ size, tone = 'text' }) {
+  return (
+    <View aria-hidden className="absolute inset-0 items-center justify-center">
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        {CORNER_ANGLES.map((angle) => (
+          <Path
+            key={angle}
+            d={CORNER_PATH}
+            transform={`rotate(${angle} 50 50)`}
+            fill="none"
+            stroke={PALETTE.dark[tone]}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
