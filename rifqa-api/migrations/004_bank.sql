@@ -25,6 +25,7 @@ CREATE TABLE coin_txns (
   FOREIGN KEY (association_id, refund_of_id) REFERENCES coin_txns,
   FOREIGN KEY (association_id, committee_id) REFERENCES committees
 );
+CREATE INDEX coin_txns_by_season ON coin_txns (association_id, season_id, seq);
 CREATE INDEX coin_txns_by_sender ON coin_txns (association_id, season_id, from_id, seq)
   WHERE from_id IS NOT NULL;
 CREATE INDEX coin_txns_by_recipient ON coin_txns (association_id, season_id, to_id, seq)

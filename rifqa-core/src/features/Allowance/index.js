@@ -1,0 +1,2 @@
+export * from './allowance.refusals.js';
+export * from './allowance.schemas.js';

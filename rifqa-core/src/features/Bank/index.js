@@ -1,0 +1,3 @@
+export * from './bank.refusals.js';
+export * from './bank.rules.js';
+export * from './bank.schemas.js';
