@@ -1,0 +1,2 @@
+export * from './markdownEditing.js';
+export * from './markdownRules.js';
