@@ -1,8 +1,16 @@
-import { cardSignInSchema, staffSignInSchema } from 'rifqa-core/Auth';
-import { deleteSession } from './auth.queries.js';
-import { getProfile, signInWithCard, signInWithPassword } from './auth.service.js';
+import {
+  cardSignInSchema,
+  refreshSchema,
+  sessionRevocationSchema,
+  staffSignInSchema,
+} from 'rifqa-core/Auth';
+import { getProfile, refreshSession, signInWithCard, signInWithPassword } from './auth.service.js';
+import { getInstallId } from './clientIdentity.js';
+import { createPasswordRoutes } from './passwords.routes.js';
+import { createPhoneApprovalRoutes } from './phoneApprovals.routes.js';
+import { deleteInstallationSession, deleteSession } from './sessions.queries.js';
 
-export function createAuthRoutes({ keys, mailer, sms }) {
+export function createAuthRoutes({ keys, mailer, sms, settings }) {
   return [
     {
       method: 'POST',
@@ -22,11 +30,28 @@ export function createAuthRoutes({ keys, mailer, sms }) {
     },
     {
       method: 'POST',
+      path: '/auth/refresh',
+      summary: 'Exchange a refresh token for new tokens',
+      permission: 'anyone',
+      body: refreshSchema,
+      handle: (context, { body }) => refreshSession({ ...context, keys }, body),
+    },
+    {
+      method: 'POST',
       path: '/auth/sign-out',
       summary: 'End the current session',
       permission: 'signedIn',
       requiresActiveSeason: false,
-      handle: (context) => deleteSession(context.database, context, context.caller.sessionId),
+      handle: (context) => deleteSession(context.database, context.caller),
+    },
+    {
+      method: 'POST',
+      path: '/auth/revoke',
+      summary: 'End a session of this installation whose tokens are already deleted',
+      permission: 'anyone',
+      body: sessionRevocationSchema,
+      handle: ({ database, request }, { body }) =>
+        deleteInstallationSession(database, body, getInstallId(request)),
     },
     {
       method: 'GET',
@@ -42,5 +67,7 @@ export function createAuthRoutes({ keys, mailer, sms }) {
       permission: 'staff',
       handle: () => ({ mail: mailer !== null, sms: sms !== null }),
     },
+    ...createPasswordRoutes({ keys, mailer, settings }),
+    ...createPhoneApprovalRoutes(),
   ];
 }

@@ -1,2 +1,3 @@
+export * from './approvalNumber.js';
 export * from './auth.refusals.js';
 export * from './auth.schemas.js';
