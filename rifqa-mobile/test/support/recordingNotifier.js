@@ -10,5 +10,6 @@ export function createRecordingNotifier() {
     async cancel(id) {
       scheduled.delete(id);
     },
+    async requestPermission() {},
   };
 }

@@ -1,1 +1,3 @@
-export const alertsFeature = { screens: [] };
+import { AlertSync } from './components/AlertSync';
+
+export const alertsFeature = { accountComponents: [AlertSync], screens: [] };

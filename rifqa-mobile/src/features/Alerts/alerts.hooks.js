@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { usePerson } from '../../services/accountStore';
+import { useServices } from '../../services/servicesContext';
+import { showToast } from '../../services/toast';
+import { syncAlerts } from './alertScheduler';
+import { selectSource, setReminderEnabled, useAlertStore } from './alertStore';
+
+const TEST_ALERT_ID = 'test';
+const TEST_DELAY_MS = 3000;
+
+/** Returns `[isEnabled, setIsEnabled]` for the active account's reminder of an activity. */
+export function useReminder(activityId) {
+  const accountId = usePerson().id;
+  const isMuted = useAlertStore((state) =>
+    selectSource(state, accountId).mutedActivityIds.includes(activityId),
+  );
+  return [!isMuted, (isEnabled) => setReminderEnabled(accountId, activityId, isEnabled)];
+}
+
+export function useAlertActions() {
+  const { t } = useTranslation();
+  const { notifier } = useServices();
+
+  async function requestPermission() {
+    await notifier.requestPermission();
+    await syncAlerts(notifier, { isForced: true });
+  }
+
+  /** Goes through the Notifier, so that it tests the same path as a real adhan. */
+  async function playTest() {
+    const date = new Date(Date.now() + TEST_DELAY_MS);
+    const isScheduled = await notifier.schedule(
+      TEST_ALERT_ID,
+      date,
+      t('alerts.testTitle'),
+      'adhan',
+    );
+    useAlertStore.setState({ isPermissionDenied: !isScheduled });
+    if (isScheduled) showToast(t('alerts.testScheduled'), 'info');
+    else showToast(t('alerts.deniedTitle'), 'danger');
+  }
+
+  return { requestPermission, playTest };
+}

@@ -1,0 +1,14 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+
+/**
+ * Asks the system to call `runTask` in the background, at most every `intervalMinutes`. Call it from
+ * the entry module's top level, because a background launch mounts no component.
+ */
+export function registerPeriodicTask(name, intervalMinutes, runTask) {
+  TaskManager.defineTask(name, async () => {
+    await runTask();
+    return BackgroundTask.BackgroundTaskResult.Success;
+  });
+  return BackgroundTask.registerTaskAsync(name, { minimumInterval: intervalMinutes });
+}
