@@ -1,1 +1,2 @@
+export * from './counter.refusals.js';
 export * from './counter.schemas.js';

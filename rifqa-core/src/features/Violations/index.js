@@ -1,1 +1,2 @@
+export * from './violations.rules.js';
 export * from './violations.schemas.js';
