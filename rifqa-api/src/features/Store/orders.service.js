@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { commonRefusals, generateCode, hasPermission, RefusalError } from 'rifqa-core';
-import { describeLines, ORDER_CODE_LENGTH, storeRefusals } from 'rifqa-core/Store';
+import { describeOrder, ORDER_CODE_LENGTH, storeRefusals } from 'rifqa-core/Store';
 import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { postCoinTxns } from '../Bank/ledger.js';
@@ -62,7 +62,7 @@ function buildRefundEntry(order) {
     toId: order.buyerId,
     amount: order.totalCoins,
     refundOfId: order.txnId,
-    note: describeLines([{ name: order.itemName, qty: order.qty }]),
+    note: describeOrder(order),
   };
 }
 

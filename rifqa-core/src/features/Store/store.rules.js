@@ -7,3 +7,7 @@ export function calculateTotalCoins(lines) {
 export function describeLines(lines) {
   return lines.map(({ name, qty }) => (qty > 1 ? `${name} × ${qty}` : name)).join(' + ');
 }
+
+export function describeOrder({ itemName, qty }) {
+  return describeLines([{ name: itemName, qty }]);
+}
