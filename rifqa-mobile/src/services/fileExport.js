@@ -11,6 +11,6 @@ export function createCacheFile(fileName) {
 export async function exportFile({ bytes, fileName, mimeType }) {
   const file = createCacheFile(fileName);
   file.create();
-  await file.write(bytes);
+  file.write(bytes);
   await shareAsync(file.uri, { mimeType });
 }

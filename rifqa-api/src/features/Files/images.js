@@ -1,39 +1,49 @@
-import decodeHeic from 'heic-decode';
+import { fork } from 'node:child_process';
+import pLimit from 'p-limit';
 import { RefusalError } from 'rifqa-core';
 import { fileRefusals, MAX_IMAGE_PIXELS } from 'rifqa-core/Files';
-import sharp from 'sharp';
+import { encodeJpeg, openImage, readImageHeader } from './jpegEncoder.js';
 
-// Only raster photo formats are parsed: an uploaded SVG or TIFF never reaches its loader.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['Jpeg', 'Png', 'Webp', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`),
-});
-sharp.cache(false);
+const ENCODER_PROCESS_URL = new URL('./encoderProcess.js', import.meta.url);
+const ENCODER_TIMEOUT_MS = 90_000;
+// Covers the photos that the phone app has already resized.
+const MAX_IN_PROCESS_PIXELS = 6_000_000;
 
-/** sharp's prebuilt binary reads HEIC headers but has no HEVC decoder. */
-async function openHeic(buffer) {
-  const { width, height, data } = await decodeHeic({ buffer });
-  return sharp(data, { raw: { width, height, channels: 4 } });
+const runInProcessQueue = pLimit(1);
+const runChildProcessQueue = pLimit(1);
+
+/**
+ * Decoding a large image can take hundreds of megabytes, and the HEIC decoder also blocks its
+ * thread. A child process keeps both out of the server and returns the memory when it exits.
+ */
+function encodeInChildProcess(request) {
+  const child = fork(ENCODER_PROCESS_URL, {
+    execArgv: [],
+    env: {},
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    timeout: ENCODER_TIMEOUT_MS,
+  });
+  return new Promise((resolve, reject) => {
+    child.on('message', ({ jpeg }) => resolve(jpeg));
+    child.on('error', reject);
+    // A signal means the timeout or the system's out-of-memory killer.
+    child.on('exit', (exitCode, signal) => {
+      if (signal) resolve(null);
+      else reject(new Error(`Image encoder exited with code ${exitCode}`));
+    });
+    child.send(request);
+  }).finally(() => child.kill());
 }
 
 /** Returns an upright JPEG without metadata, at most `maxDimension` pixels a side; null if unreadable. */
 export async function reencodeImage(buffer, maxDimension) {
-  try {
-    const { width, height, compression } = await sharp(buffer, {
-      limitInputPixels: false,
-    }).metadata();
-    if (width * height > MAX_IMAGE_PIXELS) throw new RefusalError(fileRefusals.IMAGE_TOO_LARGE);
-    const image =
-      compression === 'hevc'
-        ? await openHeic(buffer)
-        : sharp(buffer, { failOn: 'error' }).autoOrient();
-    return await image
-      .resize(maxDimension, maxDimension, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
-      .toBuffer();
-  } catch (error) {
-    if (error instanceof RefusalError) throw error;
-    return null;
+  const header = await readImageHeader(buffer);
+  if (!header) return null;
+  const { pixelCount, isHeic } = header;
+  if (pixelCount > MAX_IMAGE_PIXELS) throw new RefusalError(fileRefusals.IMAGE_TOO_LARGE);
+  if (isHeic || pixelCount > MAX_IN_PROCESS_PIXELS) {
+    return runChildProcessQueue(() => encodeInChildProcess({ buffer, isHeic, maxDimension }));
   }
+  return runInProcessQueue(() => encodeJpeg(openImage(buffer), maxDimension));
 }
