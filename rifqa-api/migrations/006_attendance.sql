@@ -6,6 +6,8 @@ CREATE TABLE attendance (
   status text NOT NULL CHECK (status IN ('present', 'excused')),
   marked_by uuid NOT NULL,
   at timestamptz NOT NULL,
+  -- A printed or expired QR that the supervisor's phone accepted offline.
+  is_flagged boolean NOT NULL DEFAULT false,
   PRIMARY KEY (association_id, activity_id, person_id),
   FOREIGN KEY (association_id, activity_id) REFERENCES activities,
   FOREIGN KEY (association_id, person_id) REFERENCES people,
