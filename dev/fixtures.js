@@ -1,6 +1,5 @@
 // Inserts the records that tests and the demo season start from, without going through routes.
 import { randomBytes, randomUUID } from 'node:crypto';
-import argon2 from 'argon2';
 import {
   addCalendarDays,
   DAY_MS,
@@ -9,6 +8,7 @@ import {
   MINUTE_MS,
   normalizeSearchText,
 } from 'rifqa-core';
+import { hashPassword } from '../rifqa-api/src/features/Auth/passwordHashing.js';
 import { postCoinTxns } from '../rifqa-api/src/features/Bank/ledger.js';
 import { generateCard } from '../rifqa-api/src/features/Participants/cardCodes.js';
 import { signAccessToken } from '../rifqa-api/src/middleware/authentication.js';
@@ -176,7 +176,7 @@ class AssociationFixture {
       ...cardColumns,
       ...(role === 'admin' && { email: `admin-${createSuffix()}@example.com` }),
       ...(role === 'guest' && { cardNumber: null, guestExpiresAt: this.getTimeAfter(DAY_MS) }),
-      ...(password && { passwordHash: await argon2.hash(password) }),
+      ...(password && { passwordHash: await hashPassword(password) }),
       ...columns,
     });
     if (this.season && (role === 'student' || role === 'supervisor')) {

@@ -4,6 +4,7 @@ import { FileResponse } from '../utils/fileResponse.js';
 import { createAuthenticator } from './authentication.js';
 import { readIdempotency } from './idempotency.js';
 import { resolveSeason } from './seasonScope.js';
+import { queueUpload } from './uploadQueue.js';
 import { readInput } from './validation.js';
 
 function assertRouteDeclaration({ method, path, permission }) {
@@ -12,10 +13,10 @@ function assertRouteDeclaration({ method, path, permission }) {
   }
 }
 
-function sendResult(response, route, result) {
+function sendResult(response, status, result) {
   if (result === undefined) response.status(204).end();
   else if (result instanceof FileResponse) result.send(response);
-  else response.status(route.status ?? 200).json(result);
+  else response.status(status).json(result);
 }
 
 function createRouteHandler(route, { database, clock, authenticate }) {
@@ -31,9 +32,14 @@ function createRouteHandler(route, { database, clock, authenticate }) {
       context.season = await resolveSeason(context, route, currentSeason);
       context.seasonId = context.season?.id ?? null;
     }
-    const input = await readInput(route, request, response);
-    if (route.idempotent) context.idempotency = readIdempotency(request, input);
-    sendResult(response, route, await route.handle(context, input));
+
+    async function handleRequest() {
+      const input = await readInput(route, request, response);
+      if (route.idempotent) context.idempotency = readIdempotency(request, input);
+      const status = route.getStatus?.(input) ?? route.status ?? 200;
+      sendResult(response, status, await route.handle(context, input));
+    }
+    await (route.upload ? queueUpload(request, handleRequest) : handleRequest());
   };
 }
 
@@ -43,6 +49,7 @@ function createRouteHandler(route, { database, clock, authenticate }) {
  * - `params`, `query`, `body`: zod schemas. Without `params`, every path parameter is a UUID.
  * - `upload`: `{ field, required }` for a multipart file
  * - `status`: the success status. The default is 200, or 204 when `handle` returns undefined.
+ * - `getStatus(input)`: overrides `status` for one request
  * - `idempotent`: reads Idempotency-Key for `runIdempotentTransaction`
  * - `requiresActiveSeason`: defaults to true for every method but GET
  * - `handle(context, { params, query, body, file })`, where `context` is

@@ -2,7 +2,7 @@ const STAFF_SECTIONS = [
   {
     key: 'today',
     tone: 'primary',
-    screenNames: ['Allowance', 'RollCalls', 'CoinHistory', 'GuestCodes'],
+    screenNames: ['Allowance', 'RollCalls', 'CoinHistory', 'Prizes', 'GuestCodes'],
   },
   {
     key: 'students',
