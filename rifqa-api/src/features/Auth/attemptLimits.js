@@ -21,7 +21,7 @@ export const ATTEMPT_LIMITS = {
   signInByEmail: CONSECUTIVE_FAILURE_LIMIT,
   passwordChangeByPerson: CONSECUTIVE_FAILURE_LIMIT,
   passwordResetByAddress: defineCeiling(30, 15 * MINUTE_MS),
-  passwordMailByEmail: defineCeiling(3, 15 * MINUTE_MS),
+  passwordResetByEmail: defineCeiling(3, 15 * MINUTE_MS),
   recipientBySender: defineCeiling(20, 10 * MINUTE_MS),
 };
 

@@ -3,7 +3,6 @@ import { authRefusals } from 'rifqa-core/Auth';
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { assertHoldsAbilitiesOf } from '../Permissions/permissions.service.js';
-import { countAttempt, describeCounter } from './attemptLimits.js';
 import { markAdminInvited, selectAdmin } from './auth.queries.js';
 import { createPasswordLink } from './passwordLinks.js';
 import { enqueuePasswordMail } from './passwordMail.js';
@@ -18,24 +17,10 @@ export async function enqueueAdminInvitation(transaction, context, personId) {
   });
 }
 
-async function requireInvitedAdmin(context, personId) {
-  const admin = requireFound(await selectAdmin(context.database, context, personId));
-  if (admin.passwordHash) throw new RefusalError(authRefusals.INVITATION_ALREADY_ACCEPTED);
-  return admin;
-}
-
-export async function resendInvitation(context, personId) {
-  const admin = await requireInvitedAdmin(context, personId);
-  await countAttempt(context, [describeCounter('passwordMailByEmail', admin.email)]);
-  await context.database.runTransaction(async (transaction) => {
-    await enqueueAdminInvitation(transaction, context, personId);
-    await recordAudit(transaction, context, { action: 'invitation.resent', personId });
-  });
-}
-
 /** Returns `{ url }`, for an invitation that cannot go by mail. The link signs its holder in. */
 export async function createInvitationLink(context, personId) {
-  const admin = await requireInvitedAdmin(context, personId);
+  const admin = requireFound(await selectAdmin(context.database, context, personId));
+  if (admin.passwordHash) throw new RefusalError(authRefusals.INVITATION_ALREADY_ACCEPTED);
   assertHoldsAbilitiesOf(context.caller, admin);
   await recordAudit(context.database, context, { action: 'invitation.linkCreated', personId });
   return { url: createPasswordLink(context, admin, 'invitation') };

@@ -5,14 +5,10 @@ import {
   passwordResetSchema,
   passwordSetupSchema,
 } from 'rifqa-core/Auth';
-import { createInvitationLink, resendInvitation } from './invitations.js';
+import { createInvitationLink } from './invitations.js';
 import { changePassword, requestPasswordReset, setUpPassword } from './passwords.service.js';
 
 export function createPasswordRoutes({ keys, mailer, settings }) {
-  function assertMailAvailable() {
-    if (!mailer) throw new RefusalError(authRefusals.PASSWORD_MAIL_UNAVAILABLE);
-  }
-
   return [
     {
       method: 'POST',
@@ -21,7 +17,7 @@ export function createPasswordRoutes({ keys, mailer, settings }) {
       permission: 'anyone',
       body: passwordResetSchema,
       handle(context, { body }) {
-        assertMailAvailable();
+        if (!mailer) throw new RefusalError(authRefusals.PASSWORD_MAIL_UNAVAILABLE);
         return requestPasswordReset(context, body);
       },
     },
@@ -41,17 +37,6 @@ export function createPasswordRoutes({ keys, mailer, settings }) {
       requiresActiveSeason: false,
       body: passwordChangeSchema,
       handle: (context, { body }) => changePassword(context, body),
-    },
-    {
-      method: 'POST',
-      path: '/people/:personId/invitation',
-      summary: "Mail an admin's invitation again",
-      permission: 'managePeople',
-      requiresActiveSeason: false,
-      handle(context, { params }) {
-        assertMailAvailable();
-        return resendInvitation(context, params.personId);
-      },
     },
     {
       method: 'POST',

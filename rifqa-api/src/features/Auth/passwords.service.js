@@ -27,7 +27,7 @@ async function replacePassword(transaction, { caller, now }, admin, passwordHash
 export async function requestPasswordReset(context, { email }) {
   await countAttempt(context, [
     describeCounter('passwordResetByAddress', getClientAddress(context.request)),
-    describeCounter('passwordMailByEmail', email),
+    describeCounter('passwordResetByEmail', email),
   ]);
   const admin = await queries.selectAdminByEmail(context.database, email);
   await enqueuePasswordMail(context.database, {
