@@ -1,21 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { usePerson } from '../../services/accountStore';
 import { useServices } from '../../services/servicesContext';
 import { showToast } from '../../services/toast';
 import { syncAlerts } from './alertScheduler';
-import { selectSource, setReminderEnabled, useAlertStore } from './alertStore';
+import { useAlertStore } from './alertStore';
 
 const TEST_ALERT_ID = 'test';
 const TEST_DELAY_MS = 3000;
-
-/** Returns `[isEnabled, setIsEnabled]` for the active account's reminder of an activity. */
-export function useReminder(activityId) {
-  const accountId = usePerson().id;
-  const isMuted = useAlertStore((state) =>
-    selectSource(state, accountId).mutedActivityIds.includes(activityId),
-  );
-  return [!isMuted, (isEnabled) => setReminderEnabled(accountId, activityId, isEnabled)];
-}
 
 export function useAlertActions() {
   const { t } = useTranslation();

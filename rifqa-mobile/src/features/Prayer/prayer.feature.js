@@ -1,1 +1,13 @@
-export const prayerFeature = { screens: [] };
+export const prayerFeature = {
+  screens: [
+    {
+      name: 'PrayerTimes',
+      path: 'prayer-times',
+      titleKey: 'prayer.title',
+      tabTitleKey: 'prayer.tabTitle',
+      icon: 'moon',
+      permission: 'signedIn',
+      getComponent: () => require('./screens/PrayerTimesScreen').PrayerTimesScreen,
+    },
+  ],
+};

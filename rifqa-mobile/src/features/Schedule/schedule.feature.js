@@ -1,1 +1,27 @@
-export const scheduleFeature = { screens: [] };
+export const scheduleFeature = {
+  screens: [
+    {
+      name: 'Schedule',
+      path: 'schedule',
+      titleKey: 'schedule.title',
+      icon: 'calendar',
+      permission: 'signedIn',
+      getComponent: () => require('./screens/ScheduleScreen').ScheduleScreen,
+    },
+    {
+      name: 'ScheduleAdmin',
+      path: 'activities',
+      titleKey: 'schedule.adminTitle',
+      icon: 'calendar-number',
+      permission: 'manageSchedule',
+      getComponent: () => require('./screens/ScheduleAdminScreen').ScheduleAdminScreen,
+    },
+    {
+      name: 'ActivityForm',
+      path: 'activities/edit/:activityId?',
+      titleKey: 'schedule.adminTitle',
+      permission: 'manageSchedule',
+      getComponent: () => require('./screens/ActivityFormScreen').ActivityFormScreen,
+    },
+  ],
+};

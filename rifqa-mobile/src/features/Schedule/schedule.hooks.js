@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery } from '../../services/api.hooks';
+import { useFormatters } from '../../services/formatters';
 
 /** `data.items` holds the season's activities by start time, cancelled ones included. */
 export function useSchedule(options) {
@@ -36,4 +37,10 @@ export function useDeleteActivity(activityId, scope) {
   return useApiMutation((api) => api.delete(`/activities/${activityId}`, { params: scope }), {
     successMessage: t('common.deleted'),
   });
+}
+
+/** Returns a function that formats an activity's start with its weekday. */
+export function useFormatStart() {
+  const { formatDay, formatTime, getDay } = useFormatters();
+  return (startsAt) => `${formatDay(getDay(startsAt), 'EEEE d MMMM')} · ${formatTime(startsAt)}`;
 }

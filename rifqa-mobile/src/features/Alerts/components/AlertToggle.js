@@ -1,8 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { Icon } from '../../../components/display/Icon';
+import { usePerson } from '../../../services/accountStore';
+import { selectSource, setAdhanEnabled, setReminderEnabled, useAlertStore } from '../alertStore';
 
 /** A bell that switches one alert on or off. */
-export function AlertToggle({ label, value, onChange }) {
+function AlertToggle({ label, value, onChange }) {
   return (
     <Pressable
       role="switch"
@@ -17,5 +20,32 @@ export function AlertToggle({ label, value, onChange }) {
         size={20}
       />
     </Pressable>
+  );
+}
+
+export function AdhanToggle({ prayer }) {
+  const { t } = useTranslation();
+  const isMuted = useAlertStore((state) => state.mutedPrayers.includes(prayer));
+  return (
+    <AlertToggle
+      label={t('alerts.adhanFor', { prayer: t(`prayer.names.${prayer}`) })}
+      value={!isMuted}
+      onChange={(isEnabled) => setAdhanEnabled(prayer, isEnabled)}
+    />
+  );
+}
+
+export function ReminderToggle({ activity }) {
+  const { t } = useTranslation();
+  const accountId = usePerson().id;
+  const isMuted = useAlertStore((state) =>
+    selectSource(state, accountId).mutedActivityIds.includes(activity.id),
+  );
+  return (
+    <AlertToggle
+      label={t('alerts.reminderFor', { title: activity.title })}
+      value={!isMuted}
+      onChange={(isEnabled) => setReminderEnabled(accountId, activity.id, isEnabled)}
+    />
   );
 }

@@ -15,13 +15,12 @@ const ICONS = {
   isha: 'moon',
 };
 
-function PrayerRow({ name, time, isNext }) {
+function PrayerRow({ name, time, isNext, action }) {
   const { t } = useTranslation();
   const tone = isNext ? 'primary' : 'text';
   return (
     <View
-      accessible
-      className={`min-h-12 flex-row items-center gap-3 rounded-field px-3 ${isNext ? 'bg-primary-soft' : 'bg-card'}`}
+      className={`min-h-12 flex-row items-center gap-3 rounded-field px-3 py-1.5 ${isNext ? 'bg-primary-soft' : 'bg-card'}`}
     >
       <Icon
         name={isNext ? ICONS[name] : `${ICONS[name]}-outline`}
@@ -33,12 +32,16 @@ function PrayerRow({ name, time, isNext }) {
       <AppText variant="strong" tone={tone}>
         {time}
       </AppText>
+      {action}
     </View>
   );
 }
 
-/** Today's five prayers and sunrise at `location` (`{ lat, lng, timezone }`). */
-export function PrayerTimesCard({ location }) {
+/**
+ * Today's five prayers and sunrise at `location` (`{ lat, lng, timezone }`).
+ * `renderAction(name)` adds a control to each row.
+ */
+export function PrayerTimesCard({ location, renderAction }) {
   const { i18n } = useTranslation();
   const { formatTime } = createFormatters(i18n.language, location.timezone);
   const { today, times, next } = usePrayerDay(location);
@@ -50,6 +53,7 @@ export function PrayerTimesCard({ location }) {
           name={name}
           time={formatTime(date)}
           isNext={next.day === today && next.prayer === name}
+          action={renderAction?.(name)}
         />
       ))}
     </Card>
