@@ -22,6 +22,13 @@ export function computeCustomsFee(amount, customsRatePct) {
   return Math.ceil((amount * basisPoints) / 10_000);
 }
 
+/** `balanceAfter` is negative when the wallet cannot pay the total. */
+export function quoteTransfer(amount, { balance, customsRatePct }) {
+  const fee = computeCustomsFee(amount, customsRatePct);
+  const total = amount + fee;
+  return { amount, customsRatePct, fee, total, balanceAfter: balance - total };
+}
+
 /** True when the season is active and its `nextSalaryAt` is not after its last day. */
 export function hasUpcomingSalary({ status, nextSalaryAt, endDate, timezone }) {
   return status === 'active' && getDayInZone(nextSalaryAt, timezone) <= endDate;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isCardNumber } from '../../codes.js';
 import {
   booleanField,
   codeField,
@@ -28,7 +29,13 @@ export const transferSchema = transferAmountSchema
     describeRule('required', 'Exactly one of toCardCode and toPersonId is required', 'toCardCode'),
   );
 
-export const recipientLookupSchema = z.object({ cardCode: codeField() });
+// A card code always has a letter, so digits alone must be a valid card number.
+export const recipientLookupSchema = z.object({
+  cardCode: codeField().refine(
+    (text) => !/^\d+$/.test(text) || isCardNumber(text),
+    describeRule('mistypedCardNumber', 'Must be 8 digits that end in a valid check digit'),
+  ),
+});
 
 export const classmateQuerySchema = z.object({ search: optionalField(lineField()) });
 
