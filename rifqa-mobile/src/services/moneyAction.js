@@ -5,9 +5,9 @@ import { useApi, useInvalidateQueries } from './api.hooks';
 import { useIsOnline } from './connectivity';
 import { playHaptic } from './haptics';
 import {
+  addAction,
   findOrCreateAction,
   isActionPending,
-  markActionSending,
   markActionUnanswered,
   removeAction,
 } from './pendingMoneyActions';
@@ -44,7 +44,7 @@ async function postWithRetries(api, { key, path, body }, wasSentBefore) {
 async function sendAction(api, action) {
   const wasSentBefore = isActionPending(action);
   // Full storage loses only the banner after a restart, so it does not block the request.
-  await Promise.allSettled([markActionSending(action)]);
+  if (!wasSentBefore) await Promise.allSettled([addAction(action)]);
   const outcome = await postWithRetries(api, action, wasSentBefore);
   if (outcome.isUnknown) markActionUnanswered(action);
   else removeAction(action);
@@ -56,12 +56,19 @@ async function sendAction(api, action) {
  * - `path` is a string or a function of the body.
  * - `successMessage` is a string or a function of `(result, body)`.
  * - `onRefusal(error, body)` replaces the error toast.
+ * - `onUnknown()` runs when no answer came. Close the form there: the banner takes over.
  *
  * `submit(body, { description })` resolves to the result, or to null after a refusal or when no
  * answer came. `description` then names the action in PendingActionsBanner. `body` is stored on the
  * device, so it must hold ids and never a card code.
  */
-export function useMoneyAction({ path, successMessage, onSuccess, onRefusal = showErrorToast }) {
+export function useMoneyAction({
+  path,
+  successMessage,
+  onSuccess,
+  onUnknown,
+  onRefusal = showErrorToast,
+}) {
   const { t } = useTranslation();
   const api = useApi();
   const accountId = usePerson().id;
@@ -84,6 +91,7 @@ export function useMoneyAction({ path, successMessage, onSuccess, onRefusal = sh
     if (isUnknown) {
       playHaptic('warning');
       showToast(t('moneyAction.unknownToast'), 'info');
+      onUnknown?.();
       return null;
     }
     if (error) {

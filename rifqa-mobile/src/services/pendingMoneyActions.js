@@ -9,11 +9,12 @@ const KEY_REUSE_WINDOW_MS = HOUR_MS;
 
 /**
  * `actions` are the confirmed money actions that have no answer yet, each
- * `{ key, accountId, path, body, description, createdAt }`. `sendingKeys` is not persisted.
+ * `{ key, accountId, path, body, description, createdAt }`. `firstAttemptKeys` are those
+ * that their form is still sending. It is not persisted, so a restart leaves them unanswered.
  */
 export const usePendingActionStore = createPersistedStore(
   'pendingMoneyActions',
-  { actions: [], sendingKeys: [] },
+  { actions: [], firstAttemptKeys: [] },
   { partialize: ({ actions }) => ({ actions }) },
 );
 
@@ -36,23 +37,22 @@ export function isActionPending({ key }) {
 }
 
 /** Resolves once `action` is in storage, so that it survives a crash during the request. */
-export async function markActionSending(action) {
-  const isKept = (other) => other.key !== action.key && !isActionExpired(other, Date.now());
-  await usePendingActionStore.setState(({ actions, sendingKeys }) => ({
-    actions: [...actions.filter(isKept), action],
-    sendingKeys: [...sendingKeys, action.key],
+export async function addAction(action) {
+  await usePendingActionStore.setState(({ actions, firstAttemptKeys }) => ({
+    actions: [...actions.filter((other) => !isActionExpired(other, Date.now())), action],
+    firstAttemptKeys: [...firstAttemptKeys, action.key],
   }));
 }
 
 export function markActionUnanswered({ key }) {
-  usePendingActionStore.setState(({ sendingKeys }) => ({
-    sendingKeys: sendingKeys.filter((sendingKey) => sendingKey !== key),
+  usePendingActionStore.setState(({ firstAttemptKeys }) => ({
+    firstAttemptKeys: firstAttemptKeys.filter((otherKey) => otherKey !== key),
   }));
 }
 
 export function removeAction({ key }) {
-  usePendingActionStore.setState(({ actions, sendingKeys }) => ({
+  usePendingActionStore.setState(({ actions, firstAttemptKeys }) => ({
     actions: actions.filter((action) => action.key !== key),
-    sendingKeys: sendingKeys.filter((sendingKey) => sendingKey !== key),
+    firstAttemptKeys: firstAttemptKeys.filter((otherKey) => otherKey !== key),
   }));
 }

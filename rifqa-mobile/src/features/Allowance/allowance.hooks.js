@@ -24,7 +24,8 @@ export function useAllowances() {
   return useApiQuery('/allowances', { select: addRecordIds });
 }
 
-export function useGrantCoins(student, onSuccess) {
+/** `onSent` runs unless the server refused the grant. */
+export function useGrantCoins(student, onSent) {
   const { t } = useTranslation();
   const { formatCoins } = useFormatters();
   const describeGrant = (key, { amount }) =>
@@ -32,7 +33,8 @@ export function useGrantCoins(student, onSuccess) {
   const { submit, isPending, isDisabled } = useMoneyAction({
     path: '/grants',
     successMessage: (_txn, body) => describeGrant('allowance.grant.done', body),
-    onSuccess,
+    onSuccess: onSent,
+    onUnknown: onSent,
   });
   const grantCoins = (body) =>
     submit(body, { description: describeGrant('allowance.grant.description', body) });

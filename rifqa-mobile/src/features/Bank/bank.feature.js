@@ -1,1 +1,45 @@
-export const bankFeature = { screens: [] };
+import { PendingActionsBanner } from './components/PendingActionsBanner';
+
+export const bankFeature = {
+  accountComponents: [PendingActionsBanner],
+  screens: [
+    {
+      name: 'Bank',
+      path: 'bank',
+      titleKey: 'bank.title',
+      icon: 'wallet',
+      permission: 'student',
+      getComponent: () => require('./screens/BankScreen').BankScreen,
+    },
+    {
+      name: 'Transfer',
+      path: 'bank/transfer',
+      titleKey: 'bank.transfer.title',
+      permission: 'student',
+      getComponent: () => require('./screens/TransferScreen').TransferScreen,
+    },
+    {
+      name: 'Receive',
+      path: 'bank/receive',
+      titleKey: 'bank.receive.title',
+      permission: 'student',
+      getComponent: () => require('./screens/ReceiveScreen').ReceiveScreen,
+    },
+    {
+      name: 'CoinHistory',
+      path: 'coin-history/:personId?',
+      titleKey: 'bank.history.title',
+      icon: 'receipt',
+      permission: 'staff',
+      getComponent: () => require('./screens/CoinHistoryScreen').CoinHistoryScreen,
+    },
+    {
+      name: 'CoinSupply',
+      path: 'coin-supply',
+      titleKey: 'bank.supply.title',
+      icon: 'stats-chart',
+      permission: 'manageFinance',
+      getComponent: () => require('./screens/CoinSupplyScreen').CoinSupplyScreen,
+    },
+  ],
+};
