@@ -10,3 +10,26 @@ test('an admin adds a team and sees it in the list', async ({ association, openA
   await expect(page).toHaveURL('/app/teams');
   await expect(findText(page, 'Falcons')).toBeVisible();
 });
+
+test("a student sees a supervisor's points, their reason and their own team", async ({
+  association,
+  openApp,
+}) => {
+  const team = await association.addTeam({ name: 'Falcons' });
+  const supervisorPage = await openApp({
+    person: await association.addPerson('supervisor'),
+    path: 'ranking',
+  });
+  await clickControl(supervisorPage, 'Add team points');
+  for (const choice of ['Falcons', '20', 'Teamwork'])
+    await clickControl(supervisorPage, choice, 'radio');
+  await clickControl(supervisorPage, 'Add points');
+  await expect(findText(supervisorPage, 'Points added')).toBeVisible();
+
+  const page = await openApp({
+    person: await association.addPerson('student', { teamId: team.id }),
+    path: 'ranking',
+  });
+  for (const text of ['20 points', 'Teamwork', 'My team'])
+    await expect(findText(page, text)).toBeVisible();
+});

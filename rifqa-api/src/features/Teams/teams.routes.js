@@ -1,5 +1,8 @@
-import { teamSchema } from 'rifqa-core/Teams';
-import { toSinglePage } from '../../utils/pagination.js';
+import { idField, optionalField, pageQuerySchema } from 'rifqa-core/fields';
+import { teamPointsSchema, teamSchema } from 'rifqa-core/Teams';
+import { toPage, toSinglePage } from '../../utils/pagination.js';
+import { selectPointEntries } from './teamPoints.queries.js';
+import { addTeamPoints, undoTeamPoints } from './teamPoints.service.js';
 import { selectTeams } from './teams.queries.js';
 import { createTeam, deleteTeam, updateTeam } from './teams.service.js';
 
@@ -35,6 +38,32 @@ export function createTeamsRoutes() {
       summary: 'Delete a team that has no members, points or matches',
       permission: 'manageTeams',
       handle: (context, { params }) => deleteTeam(context, params.teamId),
+    },
+    {
+      method: 'GET',
+      path: '/team-points',
+      summary: 'List why points were given, newest first',
+      permission: 'member',
+      query: pageQuerySchema.extend({ teamId: optionalField(idField()) }),
+      handle: async (context, { query }) =>
+        toPage(await selectPointEntries(context.database, context, query)),
+    },
+    {
+      method: 'POST',
+      path: '/team-points',
+      summary: "Add points to a team, within the supervisor's allowance",
+      permission: 'addTeamPoints',
+      body: teamPointsSchema,
+      status: 201,
+      idempotent: true,
+      handle: (context, { body }) => addTeamPoints(context, body),
+    },
+    {
+      method: 'POST',
+      path: '/team-points/:pointEntryId/undo',
+      summary: 'Undo points and restore the allowance',
+      permission: 'addTeamPoints',
+      handle: (context, { params }) => undoTeamPoints(context, params.pointEntryId),
     },
   ];
 }

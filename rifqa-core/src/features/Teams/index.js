@@ -1,1 +1,2 @@
+export * from './teams.refusals.js';
 export * from './teams.schemas.js';

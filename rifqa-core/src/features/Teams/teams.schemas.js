@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { colorField, lineField } from '../../fields.js';
+import { coinsField, colorField, idField, lineField } from '../../fields.js';
 
 export const TEAM_COLORS = {
   teal: '#0D9488',
@@ -13,3 +13,9 @@ export const TEAM_COLORS = {
 };
 
 export const teamSchema = z.object({ name: lineField(60), color: colorField() });
+
+export const teamPointsSchema = z.object({
+  teamId: idField(),
+  points: coinsField(),
+  reason: lineField(200),
+});

@@ -1,6 +1,14 @@
 export const teamsFeature = {
   screens: [
     {
+      name: 'Ranking',
+      path: 'ranking',
+      titleKey: 'teams.ranking',
+      icon: 'trophy',
+      permission: 'member',
+      getComponent: () => require('./screens/RankingScreen').RankingScreen,
+    },
+    {
       name: 'Teams',
       path: 'teams',
       titleKey: 'teams.title',

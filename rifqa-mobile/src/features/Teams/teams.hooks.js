@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useApiMutation, useApiQuery } from '../../services/api.hooks';
+import { useApiList, useApiMutation, useApiQuery } from '../../services/api.hooks';
 
 export function useTeams() {
   return useApiQuery('/teams');
@@ -20,5 +20,16 @@ export function useDeleteTeam(teamId) {
   const { t } = useTranslation();
   return useApiMutation((api) => api.delete(`/teams/${teamId}`), {
     successMessage: t('common.deleted'),
+  });
+}
+
+export function usePointEntries() {
+  return useApiList('/team-points');
+}
+
+export function useUndoTeamPoints(entryId) {
+  const { t } = useTranslation();
+  return useApiMutation((api) => api.post(`/team-points/${entryId}/undo`), {
+    successMessage: t('teams.pointsUndone'),
   });
 }
