@@ -33,3 +33,24 @@ export function buildSamplePdf(title = 'Sample document') {
   const trailer = `trailer\n<< /Size ${objects.length + 1} /Root 1 0 R >>\nstartxref\n${body.length}\n%%EOF\n`;
   return Buffer.from(body + crossReferences + trailer);
 }
+
+/** Encodes `[tag, value]` pairs as the Base64 TLV text of a ZATCA QR. */
+export function encodeTlvFields(fields) {
+  const chunks = fields.flatMap(([tag, value]) => {
+    const bytes = Buffer.from(value);
+    return [Buffer.from([tag, bytes.length]), bytes];
+  });
+  return Buffer.concat(chunks).toString('base64');
+}
+
+export function buildInvoiceQr({
+  seller = 'مكتبة الأفق',
+  vatNumber = '300000000000003',
+  issuedAt = '2027-01-05T13:30:00Z',
+  total = '115.00',
+  vat = '15.00',
+  laterFields = [],
+} = {}) {
+  const values = [seller, vatNumber, issuedAt, total, vat];
+  return encodeTlvFields([...values.map((value, index) => [index + 1, value]), ...laterFields]);
+}

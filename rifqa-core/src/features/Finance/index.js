@@ -1,0 +1,3 @@
+export * from './finance.refusals.js';
+export * from './finance.schemas.js';
+export * from './riyals.js';
