@@ -1,0 +1,1 @@
+export * from './compliance.schemas.js';
