@@ -1,1 +1,19 @@
-export const leagueFeature = { screens: [] };
+export const leagueFeature = {
+  screens: [
+    {
+      name: 'League',
+      path: 'league',
+      titleKey: 'league.title',
+      icon: 'football',
+      permission: 'member',
+      getComponent: () => require('./screens/LeagueScreen').LeagueScreen,
+    },
+    {
+      name: 'MatchForm',
+      path: 'league/result/:matchId?',
+      titleKey: 'league.title',
+      permission: 'manageLeague',
+      getComponent: () => require('./screens/MatchFormScreen').MatchFormScreen,
+    },
+  ],
+};

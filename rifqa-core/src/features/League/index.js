@@ -1,0 +1,2 @@
+export * from './league.schemas.js';
+export * from './leagueTable.js';

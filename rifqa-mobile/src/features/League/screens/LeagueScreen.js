@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StateMessage } from '../../../components/feedback/StateMessage';
+import { IconButton } from '../../../components/forms/IconButton';
+import { ListScreen } from '../../../components/layout/ListScreen';
+import { Section } from '../../../components/layout/Section';
+import { usePermission } from '../../../services/accountStore';
+import { LeagueTable } from '../components/LeagueTable';
+import { MatchCard } from '../components/MatchCard';
+import { useLeague } from '../league.hooks';
+
+export function LeagueScreen({ navigation }) {
+  const { t } = useTranslation();
+  const canManage = usePermission('manageLeague');
+  const leagueQuery = useLeague();
+  const standings = leagueQuery.data?.table ?? [];
+  const addAction = canManage
+    ? { icon: 'add', label: t('league.add'), onPress: () => navigation.navigate('MatchForm') }
+    : null;
+
+  return (
+    <ListScreen
+      title={t('league.title')}
+      actions={addAction ? <IconButton isPrimary {...addAction} /> : null}
+      query={leagueQuery}
+      empty={
+        <StateMessage
+          icon="football-outline"
+          title={t('league.emptyTitle')}
+          message={t('league.emptyMessage')}
+          action={addAction}
+        />
+      }
+      renderItem={(match) => (
+        <MatchCard
+          match={match}
+          standings={standings}
+          onPress={
+            canManage ? () => navigation.navigate('MatchForm', { matchId: match.id }) : undefined
+          }
+        />
+      )}
+    >
+      {standings.length > 0 ? (
+        <>
+          <LeagueTable standings={standings} />
+          <Section title={t('league.results')} />
+        </>
+      ) : null}
+    </ListScreen>
+  );
+}
