@@ -1,7 +1,51 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { usePerson } from '../../services/accountStore';
-import { useApiQuery } from '../../services/api.hooks';
+import { useApiMutation, useApiQuery } from '../../services/api.hooks';
 
 /** Reads the caller's season. The query is disabled before the association's first season. */
 export function useSeason() {
   return useApiQuery('/season', { enabled: usePerson().seasonId !== null });
+}
+
+export function useSeasons() {
+  return useApiQuery('/seasons');
+}
+
+/** Creates a season when `seasonId` is undefined. It settles once the list holds the result. */
+export function useSaveSeason(seasonId) {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return useApiMutation(
+    (api, body) =>
+      seasonId ? api.patch(`/seasons/${seasonId}`, body) : api.post('/seasons', body),
+    {
+      successMessage: t('common.saved'),
+      onSuccess: () =>
+        queryClient.refetchQueries({ queryKey: ['/seasons'] }, { cancelRefetch: false }),
+    },
+  );
+}
+
+/** `transition` is 'activate' or 'close'. */
+export function useSeasonTransition(seasonId, transition) {
+  const { t } = useTranslation();
+  return useApiMutation((api) => api.post(`/seasons/${seasonId}/${transition}`), {
+    successMessage: t(`seasons.${transition}.done`),
+  });
+}
+
+export function useDeleteSeason(seasonId) {
+  const { t } = useTranslation();
+  return useApiMutation((api) => api.delete(`/seasons/${seasonId}`), {
+    successMessage: t('common.deleted'),
+  });
+}
+
+export function useCarryOver(onSuccess) {
+  const { t } = useTranslation();
+  return useApiMutation((api, body) => api.post('/season/carry-over', body), {
+    successMessage: t('seasons.carryOver.done'),
+    onSuccess,
+  });
 }
