@@ -97,3 +97,9 @@ export function resolveAvatarColors({ model, colors }) {
     ]),
   );
 }
+
+/** Returns `avatar` with a colour in every slot. Null or an unknown model gives the first model. */
+export function completeAvatar(avatar) {
+  const model = AVATAR_MODEL_NAMES.includes(avatar?.model) ? avatar.model : AVATAR_MODEL_NAMES[0];
+  return { model, colors: Object.values(resolveAvatarColors({ model, colors: avatar?.colors })) };
+}
