@@ -23,7 +23,6 @@ CREATE TABLE people (
 );
 -- Sign-in takes no association, so an admin's email is unique across all of them.
 CREATE UNIQUE INDEX people_admin_email_unique ON people (email) WHERE role = 'admin';
-CREATE INDEX people_by_name ON people (association_id, search_name, id);
 
 -- A student's or supervisor's team, committee and wallet in one season.
 CREATE TABLE memberships (
@@ -45,6 +44,9 @@ CREATE TABLE memberships (
     REFERENCES committees (association_id, season_id, id)
 ) WITH (fillfactor = 70);
 CREATE INDEX memberships_by_person ON memberships (association_id, person_id);
+-- A season implies its association. Without this, the planner expects one member per season.
+CREATE STATISTICS memberships_season_statistics (dependencies)
+  ON association_id, season_id FROM memberships;
 
 CREATE TABLE audit_entries (
   association_id uuid NOT NULL REFERENCES associations,

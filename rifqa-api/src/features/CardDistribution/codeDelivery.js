@@ -23,8 +23,10 @@ const ENQUEUE_DELIVERIES = `
       WHERE code_deliveries.status <> 'queued'
     RETURNING association_id AS "associationId", person_id AS "personId", request_id AS "requestId"
   )
-  SELECT graphile_worker.add_job($6, to_json(delivery), max_attempts => $7, priority => $8) IS NULL
-  FROM delivery`;
+  SELECT id FROM graphile_worker.add_jobs(ARRAY(
+    SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+      'identifier', $6::text, 'payload', delivery, 'max_attempts', $7::int, 'priority', $8::int))
+    FROM delivery))`;
 
 const SELECT_PENDING_DELIVERY = `
   SELECT delivery.channel, delivery.language, person.role, person.display_name, person.email,

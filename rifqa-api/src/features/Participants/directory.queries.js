@@ -8,10 +8,14 @@ const PERSON_COLUMNS = `
   team.name AS team_name, team.color AS team_color, membership.committee_id,
   membership.committee_role`;
 
+// LIMIT forces one key lookup per person. A plain join is planned as a scan per person when the
+// statistics predate an import, which takes 20 seconds for 10,000 people.
 const DIRECTORY = `
   people person
-  LEFT JOIN memberships membership
-    ON (membership.association_id, membership.season_id, membership.person_id) = ($1, $2, person.id)
+  LEFT JOIN LATERAL (
+    SELECT * FROM memberships WHERE (association_id, season_id, person_id) = ($1, $2, person.id)
+    LIMIT 1
+  ) membership ON true
   LEFT JOIN teams team ON (team.association_id, team.id) = ($1, membership.team_id)
   WHERE person.association_id = $1 AND person.role <> 'guest' AND person.erased_at IS NULL`;
 
@@ -65,12 +69,23 @@ export function selectPeopleCounts(executor, { associationId, seasonId }) {
 export function selectPerson(executor, { associationId, seasonId }, personId) {
   return executor.queryRow(
     `SELECT ${PERSON_COLUMNS}, person.withdrawn_abilities, membership.balance,
-            person.password_hash IS NOT NULL AS has_password,
+            person.invited_at,
             (SELECT name FROM committees WHERE (association_id, id) = ($1, membership.committee_id))
               AS committee_name,
             (SELECT coalesce(json_object_agg(channel, status), '{}') FROM code_deliveries
              WHERE (association_id, person_id) = ($1, $3)) AS delivery_statuses
      FROM ${DIRECTORY} AND person.id = $3`,
     [associationId, seasonId, personId],
+  );
+}
+
+/** Returns everyone whom a roster row can refer to, with their team in the season. */
+export function selectRosterCandidates(executor, { associationId, seasonId }) {
+  return executor.queryRows(
+    `SELECT person.id, person.role, person.display_name, person.email, person.phone,
+            team.name AS team, membership.person_id IS NOT NULL AS is_in_season
+     FROM ${DIRECTORY} AND (person.role <> 'admin' OR membership.person_id IS NOT NULL)
+     ORDER BY is_in_season DESC, person.created_at, person.id`,
+    [associationId, seasonId],
   );
 }

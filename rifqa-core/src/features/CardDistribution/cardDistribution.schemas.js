@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { booleanField, idField, optionalField } from '../../fields.js';
 
-export const MAX_CHOSEN_PEOPLE = 500;
+const MAX_CHOSEN_PEOPLE = 150;
 /** One print job holds at most this many cards, which a phone can still lay out. */
 export const PRINT_BATCH_SIZE = 400;
+
+const personIdsSchema = z.array(idField()).min(1).max(MAX_CHOSEN_PEOPLE);
 
 /** Selects card holders of the season: one team, chosen people, or with neither, everyone. */
 const audienceSchema = z.object({
   teamId: optionalField(idField()),
-  personIds: z.array(idField()).min(1).max(MAX_CHOSEN_PEOPLE).optional(),
+  personIds: personIdsSchema.optional(),
 });
 
 export const codeDeliverySchema = z.object({
@@ -23,7 +25,16 @@ export const bulkCodeDeliverySchema = z.object({
   includesSent: booleanField().default(false),
 });
 
-export const deliveryProgressQuerySchema = codeDeliverySchema.pick({ channel: true });
+/** In a query string, `personIds` is comma-separated. */
+export const deliveryProgressQuerySchema = audienceSchema.extend({
+  channel: codeDeliverySchema.shape.channel.default('mail'),
+  personIds: optionalField(
+    z
+      .string()
+      .transform((text) => text.split(','))
+      .pipe(personIdsSchema),
+  ),
+});
 
 export const cardPrintSchema = z.object({
   ...audienceSchema.shape,

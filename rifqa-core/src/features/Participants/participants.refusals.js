@@ -1,9 +1,9 @@
 import { defineRefusals } from '../../refusals.js';
 
 export const participantsRefusals = defineRefusals({
-  ADMIN_NOT_MANAGEABLE: [
+  PERSON_NOT_MANAGEABLE: [
     403,
-    'Changing an admin needs managePermissions and all of their abilities',
+    "Needs all of the person's abilities, and for an admin managePermissions",
   ],
   ADMIN_HAS_NO_CARD: [409, 'An admin has no card'],
   CARD_NOT_ACTIVE: [409, 'The card is revoked'],

@@ -1,14 +1,13 @@
 import { hasPermission } from '../../permissions.js';
+import { listHeldAbilities } from '../Permissions/index.js';
 
 /**
- * True when `caller` may change `person`. Whoever edits an admin's email can take that account
- * over, so the caller needs managePermissions and every ability that the admin has.
+ * True when `caller` may change `person` or read their code. Either lets the caller sign in as
+ * that person, so the caller needs every ability that the person has.
  */
 export function canManagePerson(caller, person) {
-  if (!hasPermission(caller, 'managePeople')) return false;
-  if (person.role !== 'admin') return true;
-  return (
-    hasPermission(caller, 'managePermissions') &&
-    caller.withdrawnAbilities.every((ability) => person.withdrawnAbilities.includes(ability))
+  const roleAbilities = person.role === 'admin' ? ['managePermissions'] : [];
+  return ['managePeople', ...roleAbilities, ...listHeldAbilities(person)].every((ability) =>
+    hasPermission(caller, ability),
   );
 }

@@ -1,0 +1,2 @@
+export * from './rosterImport.refusals.js';
+export * from './rosterImport.schemas.js';
