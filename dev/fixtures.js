@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import {
   addCalendarDays,
   DAY_MS,
+  DEFAULT_TIMEZONE,
   getDayInZone,
   HOUR_MS,
   MINUTE_MS,
@@ -13,8 +14,6 @@ import { postCoinTxns } from '../rifqa-api/src/features/Bank/ledger.js';
 import { generateCard } from '../rifqa-api/src/features/Participants/cardCodes.js';
 import { signAccessToken } from '../rifqa-api/src/middleware/authentication.js';
 import { createHttpClient } from './httpClient.js';
-
-const TIMEZONE = 'Asia/Riyadh';
 
 const createSuffix = () => randomBytes(4).toString('hex');
 const toColumnName = (key) => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
@@ -47,13 +46,13 @@ class AssociationFixture {
   }
 
   async addSeason(overrides) {
-    const today = getDayInZone(this.server.clock.now(), TIMEZONE);
+    const today = getDayInZone(this.server.clock.now(), DEFAULT_TIMEZONE);
     const season = await this.insert('seasons', {
       name: 'Winter season',
       city: 'Riyadh',
       lat: 24.6877,
       lng: 46.7219,
-      timezone: TIMEZONE,
+      timezone: DEFAULT_TIMEZONE,
       startDate: addCalendarDays(today, -30),
       endDate: addCalendarDays(today, 60),
       salaryCoins: 20,

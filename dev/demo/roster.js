@@ -1,10 +1,15 @@
 // The demo's association, people and teams. Every name is invented.
-import { addCalendarDays, DAY_MS, getDayInZone, getInstantInZone } from 'rifqa-core';
+import {
+  addCalendarDays,
+  DAY_MS,
+  DEFAULT_TIMEZONE,
+  getDayInZone,
+  getInstantInZone,
+} from 'rifqa-core';
 import { TEAM_COLORS } from 'rifqa-core/Teams';
 import { createAssociation } from '../fixtures.js';
 import { DEMO_ADMIN, DEMO_CARD_CODES } from './logins.js';
 
-const TIMEZONE = 'Asia/Riyadh';
 const ELAPSED_DAYS = 18;
 const STUDENT_COUNT = 32;
 const TEAMS = {
@@ -50,9 +55,10 @@ async function addStudents(association, teams, committees) {
 
 /** Returns the `demo` object that every feature's seed function receives. */
 export async function seedRoster(server) {
-  const today = getDayInZone(new Date(), TIMEZONE);
+  const today = getDayInZone(new Date(), DEFAULT_TIMEZONE);
   const getDay = (dayOffset) => addCalendarDays(today, dayOffset);
-  const getInstant = (dayOffset, time) => getInstantInZone(getDay(dayOffset), time, TIMEZONE);
+  const getInstant = (dayOffset, time) =>
+    getInstantInZone(getDay(dayOffset), time, DEFAULT_TIMEZONE);
   server.clock.set(getInstant(-ELAPSED_DAYS, '08:00'));
 
   const association = await createAssociation(server, {

@@ -3,6 +3,9 @@ import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationaliz
 
 // A "day" is a YYYY-MM-DD string. An "instant" is a Date, an ISO 8601 string or epoch milliseconds.
 
+/** The zone of every Saudi city, and of an association that has no season yet. */
+export const DEFAULT_TIMEZONE = 'Asia/Riyadh';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -3,12 +3,11 @@ import { ar } from 'date-fns/locale/ar';
 import { enUS } from 'date-fns/locale/en-US';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getDayInZone, toHijriDate, toZonedDate } from 'rifqa-core';
+import { DEFAULT_TIMEZONE, getDayInZone, toHijriDate, toZonedDate } from 'rifqa-core';
 import { usePerson } from './accountStore';
 import { i18n } from './i18n';
 
 const DATE_LOCALES = { ar, en: enUS };
-export const DEFAULT_TIMEZONE = 'Asia/Riyadh';
 
 const groupThousands = (digits) => String(digits).replace(/\B(?=(\d{3})+$)/g, ',');
 

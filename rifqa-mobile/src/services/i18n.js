@@ -10,6 +10,12 @@ import { usePreferences } from './preferences';
 
 const BUNDLES_BY_LANGUAGE = { ar: arabicBundles, en: englishBundles };
 
+/** Each language under its own name, for a PillGroup. */
+export const LANGUAGE_OPTIONS = [
+  { value: 'ar', label: 'العربية' },
+  { value: 'en', label: 'English' },
+];
+
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({

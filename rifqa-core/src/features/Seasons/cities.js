@@ -1,7 +1,5 @@
 import { matchesSearchText, normalizeSearchText } from '../../text.js';
 
-export const SAUDI_TIMEZONE = 'Asia/Riyadh';
-
 // Coordinates: GeoNames (geonames.org), CC BY 4.0. The largest cities come first.
 const SAUDI_CITIES = [
   { ar: 'الرياض', en: 'Riyadh', lat: 24.688, lng: 46.722 },

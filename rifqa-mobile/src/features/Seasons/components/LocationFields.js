@@ -2,7 +2,8 @@ import { useStore } from '@tanstack/react-form';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { findCityByName, SAUDI_TIMEZONE, searchCities } from 'rifqa-core/Seasons';
+import { DEFAULT_TIMEZONE } from 'rifqa-core';
+import { findCityByName, searchCities } from 'rifqa-core/Seasons';
 import { Button } from '../../../components/forms/Button';
 import { TextField } from '../../../components/forms/fields';
 import { PillGroup } from '../../../components/forms/PillGroup';
@@ -27,7 +28,7 @@ export function LocationFields({ form }) {
     if (!city && (!listedCity || isEditingCoordinates)) return;
     form.setFieldValue('lat', city?.lat ?? '');
     form.setFieldValue('lng', city?.lng ?? '');
-    form.setFieldValue('timezone', SAUDI_TIMEZONE);
+    form.setFieldValue('timezone', DEFAULT_TIMEZONE);
   }
 
   return (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addCalendarDays, getDayInZone } from 'rifqa-core';
-import { SAUDI_TIMEZONE, seasonSchema } from 'rifqa-core/Seasons';
+import { addCalendarDays, DEFAULT_TIMEZONE, getDayInZone } from 'rifqa-core';
+import { seasonSchema } from 'rifqa-core/Seasons';
 import { DayField, TextField } from '../../../components/forms/fields';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
@@ -14,13 +14,13 @@ import { useSaveSeason, useSeasons } from '../seasons.hooks';
 const DEFAULT_SEASON_DAYS = 56;
 
 function buildNewSeason() {
-  const today = getDayInZone(Date.now(), SAUDI_TIMEZONE);
+  const today = getDayInZone(Date.now(), DEFAULT_TIMEZONE);
   return {
     name: '',
     city: '',
     lat: '',
     lng: '',
-    timezone: SAUDI_TIMEZONE,
+    timezone: DEFAULT_TIMEZONE,
     startDate: today,
     endDate: addCalendarDays(today, DEFAULT_SEASON_DAYS),
     salaryCoins: '50',
