@@ -1,0 +1,44 @@
+import { XLSX_MIME_TYPE } from 'rifqa-core/Reports';
+import { recordAudit } from '../../utils/auditLog.js';
+import { FileResponse } from '../../utils/fileResponse.js';
+import { requireFound } from '../../utils/requireFound.js';
+import { selectCoinSupply } from '../Bank/coinSupply.queries.js';
+import { selectFinanceSummary } from '../Finance/financeSummary.js';
+import { getLeague } from '../League/league.service.js';
+import { selectAttendanceDays, selectSeasonCounts } from '../Overview/overview.queries.js';
+import { selectSeason } from '../Seasons/seasons.queries.js';
+import { selectTeams } from '../Teams/teams.queries.js';
+import { EXPORT_SHEETS } from './exportSheets.js';
+import { readExportBatches, selectSeasonTotals } from './reports.queries.js';
+import { writeWorkbook } from './workbook.js';
+
+export function buildExport(context, kind, language) {
+  const sheet = EXPORT_SHEETS[kind];
+  return context.database.runTransaction(async (transaction) => {
+    const content = await writeWorkbook(
+      sheet,
+      language,
+      readExportBatches(transaction, context, kind),
+    );
+    await recordAudit(transaction, context, {
+      action: 'export.downloaded',
+      details: { label: sheet.title[language] },
+    });
+    return new FileResponse({ content, contentType: XLSX_MIME_TYPE, fileName: `${kind}.xlsx` });
+  });
+}
+
+export async function getSeasonReport(context) {
+  const { database } = context;
+  return {
+    season: requireFound(await selectSeason(database, context)),
+    ...(await selectSeasonCounts(database, context)),
+    ...(await selectSeasonTotals(database, context)),
+    attendanceDays: await selectAttendanceDays(database, context, null),
+    teams: await selectTeams(database, context),
+    leagueTable: (await getLeague(context)).table,
+    coins: await selectCoinSupply(database, context),
+    finance: await selectFinanceSummary(database, context),
+    createdAt: context.now,
+  };
+}
