@@ -8,6 +8,8 @@
     />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

@@ -19,7 +19,10 @@ export function useIsOnline() {
   );
 }
 
-/** Probes the server on every network change, and periodically while offline. Returns a cleanup. */
+/**
+ * Probes the server on every network change, on return to the app, and periodically while offline
+ * in the foreground. Returns a cleanup.
+ */
 export function monitorConnectivity(apiClient) {
   // NetInfo's own probe calls a third-party host by default.
   NetInfo.configure({
@@ -27,11 +30,12 @@ export function monitorConnectivity(apiClient) {
     reachabilityUrl: `${apiClient.baseUrl}/health`,
   });
   const unsubscribeNetInfo = NetInfo.addEventListener(() => apiClient.checkHealth());
-  const appStateSubscription = AppState.addEventListener('change', (appState) =>
-    focusManager.setFocused(appState === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    focusManager.setFocused(appState === 'active');
+    if (appState === 'active') apiClient.checkHealth();
+  });
   const timer = setInterval(() => {
-    if (!onlineManager.isOnline()) apiClient.checkHealth();
+    if (!onlineManager.isOnline() && focusManager.isFocused()) apiClient.checkHealth();
   }, HEALTH_POLL_INTERVAL_MS);
 
   return () => {

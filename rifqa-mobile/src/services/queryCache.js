@@ -1,18 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import {
-  PersistQueryClientProvider,
-  removeOldestQuery,
-} from '@tanstack/react-query-persist-client';
-import { useState } from 'react';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useEffect, useRef, useState } from 'react';
+import { createQueryPersister } from './queryPersister';
+
+export { deleteQueryCache } from './queryPersister';
 
 const STALE_TIME_MS = 10_000;
-const getCacheKey = (accountId) => `rifqa.cache.${accountId}`;
 
-export function deleteQueryCache(accountId) {
-  return AsyncStorage.removeItem(getCacheKey(accountId));
-}
+const DEHYDRATE_OPTIONS = {
+  // The default drops a query whose last refetch failed, which is when the cache is needed.
+  shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.persist !== false,
+};
 
 function createQueryClient() {
   return new QueryClient({
@@ -24,30 +22,35 @@ function createQueryClient() {
   });
 }
 
-function createPersistOptions(accountId, seasonId) {
-  return {
-    persister: createAsyncStoragePersister({
-      storage: accountId ? AsyncStorage : null,
-      key: getCacheKey(accountId),
-      retry: removeOldestQuery,
-    }),
-    buster: seasonId ?? '',
-    maxAge: Infinity,
-    dehydrateOptions: {
-      // The default drops a query whose last refetch failed, which is when the cache is needed.
-      shouldDehydrateQuery: (query) =>
-        query.state.data !== undefined && query.meta?.persist !== false,
-    },
-  };
+function PersistedCacheProvider({ client, accountId, seasonId, children }) {
+  const [persister] = useState(() => createQueryPersister(accountId, seasonId));
+  const cachedSeasonIdRef = useRef(seasonId);
+
+  useEffect(() => {
+    if (cachedSeasonIdRef.current === seasonId) return;
+    cachedSeasonIdRef.current = seasonId;
+    persister.setSeasonId(seasonId);
+    client.resetQueries({ type: 'inactive' });
+    client.invalidateQueries();
+  }, [client, persister, seasonId]);
+
+  return (
+    <PersistQueryClientProvider
+      client={client}
+      persistOptions={{ persister, maxAge: Infinity, dehydrateOptions: DEHYDRATE_OPTIONS }}
+    >
+      {children}
+    </PersistQueryClientProvider>
+  );
 }
 
 /** Provides one account's query cache. With a null `accountId` the cache stays in memory. */
 export function QueryCacheProvider({ accountId, seasonId, children }) {
   const [client] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(accountId, seasonId));
+  if (!accountId) return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
   return (
-    <PersistQueryClientProvider client={client} persistOptions={persistOptions}>
+    <PersistedCacheProvider client={client} accountId={accountId} seasonId={seasonId}>
       {children}
-    </PersistQueryClientProvider>
+    </PersistedCacheProvider>
   );
 }
