@@ -1,1 +1,12 @@
-export const cardFeature = { screens: [] };
+export const cardFeature = {
+  screens: [
+    {
+      name: 'MyCard',
+      path: 'card',
+      titleKey: 'card.title',
+      icon: 'qr-code',
+      permission: 'student',
+      getComponent: () => require('./screens/MyCardScreen').MyCardScreen,
+    },
+  ],
+};

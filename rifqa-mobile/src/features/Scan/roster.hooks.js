@@ -25,13 +25,13 @@ export function useRoster(options) {
 }
 
 /** Reads `{ publicKey, serverTime, clockOffsetMs }`. The offset is server minus phone time. */
-export function useScanKey() {
+export function useScanKey(options) {
   const api = useApi();
   async function fetchScanKey() {
     const scanKey = await api.get('/scans/key');
     return { ...scanKey, clockOffsetMs: Date.parse(scanKey.serverTime) - Date.now() };
   }
-  return useApiQuery('/scans/key', { ...OFFLINE_SCAN_OPTIONS, queryFn: fetchScanKey });
+  return useApiQuery('/scans/key', { ...OFFLINE_SCAN_OPTIONS, queryFn: fetchScanKey, ...options });
 }
 
 /** Returns `toServerTime(phoneTime)`, which corrects epoch milliseconds for a wrong phone clock. */

@@ -1,1 +1,12 @@
-export const scanFeature = { screens: [] };
+export const scanFeature = {
+  screens: [
+    {
+      name: 'Scan',
+      path: 'scan',
+      titleKey: 'scan.title',
+      icon: 'scan-circle',
+      permission: 'staff',
+      getComponent: () => require('./screens/ScanScreen').ScanScreen,
+    },
+  ],
+};

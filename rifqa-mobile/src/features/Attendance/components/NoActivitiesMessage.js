@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StateMessage } from '../../../components/feedback/StateMessage';
+import { usePermission } from '../../../services/accountStore';
+import { useIsSeasonRunning } from '../attendance.hooks';
+
+export function NoActivitiesMessage() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManageSchedule = usePermission('manageSchedule');
+  const isSeasonRunning = useIsSeasonRunning();
+  const addAction = {
+    icon: 'add',
+    label: t('attendance.addActivity'),
+    onPress: () => navigation.navigate('ActivityForm'),
+  };
+  return (
+    <StateMessage
+      icon="calendar-outline"
+      title={t('attendance.noActivitiesTitle')}
+      message={t('attendance.noActivitiesMessage')}
+      action={canManageSchedule && isSeasonRunning ? addAction : undefined}
+    />
+  );
+}

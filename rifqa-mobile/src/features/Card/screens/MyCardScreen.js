@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/display/AppText';
+import { Tag } from '../../../components/display/Tag';
+import { QueryView } from '../../../components/feedback/QueryView';
+import { StateMessage } from '../../../components/feedback/StateMessage';
+import { Screen } from '../../../components/layout/Screen';
+import { usePerson } from '../../../services/accountStore';
+import { useIsOnline } from '../../../services/connectivity';
+import { useRaisedBrightness } from '../brightness';
+import { useQrToken } from '../card.hooks';
+import { ParticipantCard } from '../components/ParticipantCard';
+
+const STATUS_TAGS = {
+  live: { tone: 'success', icon: 'shield-checkmark' },
+  saved: { tone: 'coin', icon: 'save' },
+  closed: { tone: 'muted', icon: 'lock-closed' },
+};
+
+function getCardStatus(person, isOnline) {
+  if (person.seasonStatus === 'closed') return 'closed';
+  return isOnline ? 'live' : 'saved';
+}
+
+function CardView({ person, token, status }) {
+  const { t } = useTranslation();
+  useRaisedBrightness();
+  return (
+    <>
+      <ParticipantCard person={person} token={token} />
+      <AppText variant="caption" tone="muted" align="center">
+        {t(`card.hints.${status}`)}
+      </AppText>
+    </>
+  );
+}
+
+export function MyCardScreen() {
+  const { t } = useTranslation();
+  const person = usePerson();
+  const tokenQuery = useQrToken();
+  const status = getCardStatus(person, useIsOnline());
+
+  if (person.seasonId === null) {
+    return (
+      <Screen title={t('card.title')}>
+        <StateMessage
+          icon="qr-code-outline"
+          title={t('card.noSeasonTitle')}
+          message={t('card.noSeasonMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={t('card.title')}
+      subtitle={person.associationName}
+      actions={<Tag label={t(`card.statuses.${status}`)} {...STATUS_TAGS[status]} />}
+    >
+      <QueryView query={tokenQuery}>
+        {({ token }) => <CardView person={person} token={token} status={status} />}
+      </QueryView>
+    </Screen>
+  );
+}

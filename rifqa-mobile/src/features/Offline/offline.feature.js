@@ -1,0 +1,3 @@
+import { OfflinePrefetch } from './components/OfflinePrefetch';
+
+export const offlineFeature = { screens: [], accountComponents: [OfflinePrefetch] };

@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppText } from '../../../components/display/AppText';
+import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
+import { Icon } from '../../../components/display/Icon';
+import { Tag } from '../../../components/display/Tag';
+import { useTheme } from '../../../components/layout/ThemedRoot';
+import { SOFT_BACKGROUND_CLASSES } from '../../../constants/theme';
+import { MarkTags } from '../../Attendance/components/MarkTags';
+import { describeMarkResult } from '../../Attendance/markFeedback';
+import { getStudentName } from '../studentLabels';
+
+/** The last card's `result` (`{ student?, refusal }`). Its border is dashed until `mark` is sent. */
+export function GateResult({ result, mark }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { student, refusal } = result;
+  const { message, tone, icon } = describeMarkResult(refusal);
+  const title = student ? getStudentName(student) : t('scan.gate.refused');
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
+
+  return (
+    <View
+      role="status"
+      className={`gap-2 rounded-card border-2 p-3 ${SOFT_BACKGROUND_CLASSES[tone]}`}
+      style={{ borderColor: colors[tone], borderStyle: mark?.isPending ? 'dashed' : 'solid' }}
+    >
+      <View className="flex-row items-center gap-3">
+        {student ? <AvatarPortrait avatar={student.avatar} size={56} /> : null}
+        <View className="flex-1">
+          <AppText variant="heading" numberOfLines={2}>
+            {title}
+          </AppText>
+          <AppText variant="strong" tone={tone}>
+            {message}
+          </AppText>
+        </View>
+        <Icon name={icon} tone={tone} size={44} />
+      </View>
+      {student ? (
+        <View className="flex-row flex-wrap gap-1.5">
+          {student.teamName ? (
+            <Tag tone="muted" label={student.teamName} dotColor={student.teamColor} />
+          ) : null}
+          {mark ? <MarkTags mark={mark} /> : null}
+        </View>
+      ) : null}
+    </View>
+  );
+}
