@@ -11,14 +11,20 @@ import { useIsOnline } from '../../../services/connectivity';
 import { translateError } from '../../../services/i18n';
 import { GrantCoinsForm } from '../../Allowance/components/GrantCoinsForm';
 import { SellForm } from '../../Counter/components/SellForm';
+import { TeamPointsForm } from '../../Teams/components/TeamPointsForm';
 import { ViolationForm } from '../../Violations/components/ViolationForm';
 import { useCardConfirmation } from '../scan.hooks';
 import { StudentRow } from './StudentRow';
 import { StudentSummary } from './StudentSummary';
 
+function StudentTeamPointsForm({ student, onDone }) {
+  return <TeamPointsForm teamId={student.teamId ?? undefined} onDone={onDone} />;
+}
+
 const ACTIONS = [
   { name: 'grant', icon: 'gift', permission: 'grantCoins', Form: GrantCoinsForm },
   { name: 'sell', icon: 'basket', permission: 'sellAtCounter', Form: SellForm },
+  { name: 'points', icon: 'trophy', permission: 'addTeamPoints', Form: StudentTeamPointsForm },
   { name: 'violation', icon: 'warning', permission: 'recordViolations', Form: ViolationForm },
 ];
 
