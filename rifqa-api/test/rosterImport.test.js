@@ -100,6 +100,14 @@ test('an identical row is added once', async () => {
   ]);
 });
 
+test('names that differ only in their apostrophe are one person', async () => {
+  const { admin } = await createManagedAssociation(server);
+  assert.deepEqual(listOutcomes(await previewRoster(admin, "name\nSa'ad\nSa’ad")), [
+    'new',
+    'repeated',
+  ]);
+});
+
 test('namesakes in two teams are two people, also after a second import', async () => {
   const { admin } = await createManagedAssociation(server);
   const roster = 'name,team\nAnas,Falcons\nAnas,Stars';

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from 'rifqa-core';
 
-/** Names that differ only in spelling or spacing have one key. */
-export const toNameKey = (name) => normalizeSearchText(name ?? '').replaceAll(' ', '');
+/** Names that differ only in spelling, spacing or punctuation have one key. */
+export const toNameKey = (name) => normalizeSearchText(name ?? '').replace(/[ \p{P}]/gu, '');
 
 // From the strongest evidence to the weakest. Each rule names what must be equal besides the name.
 const MATCH_RULES = [

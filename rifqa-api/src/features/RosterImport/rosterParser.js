@@ -8,7 +8,7 @@ import { detectLayout } from './rosterLayout.js';
 import { isPlaceholder, isTotalLabel, matchRole } from './rosterVocabulary.js';
 
 // Excel writes "?" for each letter that the chosen encoding lacks, and "#REF!" for a broken formula.
-const DAMAGED_TEXT_PATTERN = /\ufffd|\?\?|^#(N\/A|[A-Z/0]+[!?])$/;
+const DAMAGED_TEXT_PATTERN = /[\ufffd\p{Cc}]|\?\?|^#(N\/A|[A-Z/0]+[!?])$/u;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+?\d+$/i;
 
 const intactText = z

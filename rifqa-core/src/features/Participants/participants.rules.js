@@ -11,3 +11,8 @@ export function canManagePerson(caller, person) {
     hasPermission(caller, ability),
   );
 }
+
+/** True for a student or supervisor who has not joined the season. */
+export function isFormerMember({ role, seasonId }) {
+  return role !== 'admin' && seasonId === null;
+}
