@@ -4,8 +4,8 @@ import { requireFound } from '../../utils/requireFound.js';
 import { selectStudentFlags } from './followUp.queries.js';
 import * as noteQueries from './notes.queries.js';
 import {
+  countViolations,
   selectAttendanceHistory,
-  selectStudentCounts,
   selectStudentExcuses,
   selectStudents,
 } from './students.queries.js';
@@ -54,11 +54,11 @@ export async function listStudentsNeedingAttention(context) {
 export async function loadStudentProfile(context, personId) {
   const { database } = context;
   const student = requireFound((await selectStudents(database, context, [personId]))[0]);
-  const [[{ flags }], counts, attendance, excuses] = await Promise.all([
+  const [[{ flags }], violationCount, attendance, excuses] = await Promise.all([
     selectStudentFlags(database, context, [personId]),
-    selectStudentCounts(database, context, personId),
+    countViolations(database, context, personId),
     selectAttendanceHistory(database, context, student),
     selectStudentExcuses(database, context, personId),
   ]);
-  return { ...student, flags, ...counts, attendance, excuses };
+  return { ...student, flags, violationCount, attendance, excuses };
 }

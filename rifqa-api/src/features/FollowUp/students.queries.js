@@ -46,16 +46,12 @@ export function selectStudentExcuses(executor, { associationId, seasonId }, pers
   );
 }
 
-/** Returns `{ violationCount, openNoteCount }`. An undone violation is not counted. */
-export function selectStudentCounts(executor, { associationId, seasonId }, personId) {
-  return executor.queryRow(
-    `SELECT
-       (SELECT count(*) FROM violations
-        WHERE (association_id, season_id, person_id) = ($1, $2, $3) AND undone_at IS NULL
-       ) AS violation_count,
-       (SELECT count(*) FROM follow_ups
-        WHERE (association_id, season_id, student_id, status) = ($1, $2, $3, 'open')
-       ) AS open_note_count`,
+/** An undone violation is not counted. */
+export async function countViolations(executor, { associationId, seasonId }, personId) {
+  const { count } = await executor.queryRow(
+    `SELECT count(*) FROM violations
+     WHERE (association_id, season_id, person_id) = ($1, $2, $3) AND undone_at IS NULL`,
     [associationId, seasonId, personId],
   );
+  return count;
 }

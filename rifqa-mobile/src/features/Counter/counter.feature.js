@@ -1,1 +1,12 @@
-export const counterFeature = { screens: [] };
+export const counterFeature = {
+  screens: [
+    {
+      name: 'Counter',
+      path: 'counter',
+      titleKey: 'counter.title',
+      icon: 'storefront',
+      permission: 'sellAtCounter',
+      getComponent: () => require('./screens/CounterScreen').CounterScreen,
+    },
+  ],
+};

@@ -8,7 +8,7 @@ import { showToast } from '../../services/toast';
 import { confirmCharge } from './confirmCharge';
 
 /** Holds a quantity for each of `items`. A quantity shrinks when the item's stock falls below it. */
-export function useBasket(items = []) {
+export function useBasket(items) {
   const [quantities, setQuantities] = useState({});
   const getQuantity = (item) => Math.min(quantities[item.id] ?? 0, item.stock);
   const lines = items
@@ -25,13 +25,15 @@ export function useBasket(items = []) {
   };
 }
 
-export function useCounterSale(basket, onSuccess) {
+/** `onSent` runs unless the server refused the sale. */
+export function useCounterSale(basket, onSent) {
   const { t } = useTranslation();
   const { formatCoins } = useFormatters();
   const { submit, isPending, isDisabled } = useMoneyAction({
     path: '/counter-sales',
     successMessage: t('counter.sold'),
-    onSuccess,
+    onSuccess: onSent,
+    onUnknown: onSent,
     onRefusal(error) {
       const message = [error.details.itemName, translateError(error)].filter(Boolean).join(': ');
       showToast(message, 'danger');

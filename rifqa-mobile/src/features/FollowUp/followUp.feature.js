@@ -1,1 +1,26 @@
-export const followUpFeature = { screens: [] };
+export const followUpFeature = {
+  screens: [
+    {
+      name: 'FollowUps',
+      path: 'follow-ups',
+      titleKey: 'followUp.title',
+      icon: 'heart',
+      permission: 'followUpStudents',
+      getComponent: () => require('./screens/FollowUpsScreen').FollowUpsScreen,
+    },
+    {
+      name: 'StudentProfile',
+      path: 'students/:personId',
+      titleKey: 'studentProfile.title',
+      permission: 'followUpStudents',
+      getComponent: () => require('./screens/StudentProfileScreen').StudentProfileScreen,
+    },
+    {
+      name: 'FollowUpForm',
+      path: 'students/:personId/note/:followUpId?',
+      titleKey: 'followUp.title',
+      permission: 'followUpStudents',
+      getComponent: () => require('./screens/FollowUpFormScreen').FollowUpFormScreen,
+    },
+  ],
+};

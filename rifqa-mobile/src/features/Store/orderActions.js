@@ -7,12 +7,13 @@ import { useFormatters } from '../../services/formatters';
 import { useMoneyAction } from '../../services/moneyAction';
 import { showErrorToast } from '../../services/toast';
 
-export function useBuyItem(item, onSuccess) {
+export function useBuyItem(item, { onSuccess, onUnknown }) {
   const { t } = useTranslation();
   const { formatCoins } = useFormatters();
   const { submit, isPending, isDisabled } = useMoneyAction({
     path: '/orders',
     onSuccess,
+    onUnknown,
     onRefusal(error, body) {
       if (error.code !== storeRefusals.PRICE_CHANGED.code) showErrorToast(error);
       else confirmPurchase({ qty: body.qty, priceCoins: error.details.priceCoins }, 'priceChanged');

@@ -1,1 +1,57 @@
-export const storeFeature = { screens: [] };
+export const storeFeature = {
+  screens: [
+    {
+      name: 'Store',
+      path: 'store',
+      titleKey: 'store.title',
+      icon: 'bag-handle',
+      permission: 'student',
+      getComponent: () => require('./screens/StoreScreen').StoreScreen,
+    },
+    {
+      name: 'StoreItem',
+      path: 'store/items/:itemId',
+      titleKey: 'store.item',
+      permission: 'student',
+      getComponent: () => require('./screens/StoreItemScreen').StoreItemScreen,
+    },
+    {
+      name: 'MyOrders',
+      path: 'my-orders',
+      titleKey: 'orders.ownTitle',
+      icon: 'receipt',
+      permission: 'student',
+      getComponent: () => require('./screens/MyOrdersScreen').MyOrdersScreen,
+    },
+    {
+      name: 'Orders',
+      path: 'orders',
+      titleKey: 'orders.title',
+      icon: 'bag-check',
+      permission: 'sellAtCounter',
+      getComponent: () => require('./screens/OrdersScreen').OrdersScreen,
+    },
+    {
+      name: 'Order',
+      path: 'orders/:orderId',
+      titleKey: 'orders.order',
+      permission: 'member',
+      getComponent: () => require('./screens/OrderScreen').OrderScreen,
+    },
+    {
+      name: 'StoreAdmin',
+      path: 'store-admin',
+      titleKey: 'storeAdmin.title',
+      icon: 'pricetags',
+      permission: 'manageStore',
+      getComponent: () => require('./screens/StoreAdminScreen').StoreAdminScreen,
+    },
+    {
+      name: 'StoreItemForm',
+      path: 'store-admin/edit/:itemId?',
+      titleKey: 'storeAdmin.title',
+      permission: 'manageStore',
+      getComponent: () => require('./screens/StoreItemFormScreen').StoreItemFormScreen,
+    },
+  ],
+};

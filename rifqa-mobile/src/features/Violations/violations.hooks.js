@@ -4,8 +4,8 @@ import { useFormatters } from '../../services/formatters';
 import { useMoneyAction } from '../../services/moneyAction';
 
 /** Lists every student's violations when `personId` is undefined. */
-export function useViolations(personId, options) {
-  return useApiList('/violations', { params: { personId }, ...options });
+export function useViolations(personId) {
+  return useApiList('/violations', { params: { personId } });
 }
 
 export function useOwnViolations() {
@@ -25,13 +25,15 @@ export function useFineFormatter() {
   };
 }
 
-export function useRecordViolation(onSuccess) {
+/** `onSent` runs unless the server refused the violation. */
+export function useRecordViolation(onSent) {
   const { t } = useTranslation();
   const formatFine = useFineFormatter();
   return useMoneyAction({
     path: '/violations',
     successMessage: (violation) => t('violations.recorded', { fine: formatFine(violation) }),
-    onSuccess,
+    onSuccess: onSent,
+    onUnknown: onSent,
   });
 }
 
