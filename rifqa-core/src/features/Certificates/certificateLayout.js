@@ -1,8 +1,9 @@
 import { CERTIFICATE_SIZE, CERTIFICATE_TEMPLATES } from './certificateTemplates.js';
 
 export const CERTIFICATE_LINE_HEIGHT = 1.5;
-// In em. It is above the font's average in both scripts, which leaves room for word wrapping.
+// In em. They are above the font's averages in both scripts, which leaves room for word wrapping.
 const CHARACTER_WIDTH = 0.6;
+const CAPITAL_WIDTH = 0.8;
 const MIN_FONT_SIZE = 6;
 
 // `offset` moves a box's centre from the page's centre towards the start of the line.
@@ -14,16 +15,16 @@ const TEXT_BOXES = {
   personName: { top: 253, width: 496, height: 64, maxFontSize: 38, isBold: true },
   body: { top: 338, width: 490, height: 72, maxFontSize: 16 },
   date: { top: 419, width: 190, height: 38, maxFontSize: 12, offset: 161 },
-  dateLabel: { top: 462, width: 190, height: 28, maxFontSize: 12, offset: 161, isBold: true },
-  signatory: { top: 462, width: 220, height: 28, maxFontSize: 12, offset: -161, isBold: true },
+  dateLabel: { top: 462, width: 190, height: 30, maxFontSize: 12, offset: 161, isBold: true },
+  signatory: { top: 462, width: 190, height: 30, maxFontSize: 12, offset: -161, isBold: true },
 };
 
 /** Estimates from the character count, because a phone cannot measure text in the print view. */
 function fitFontSize(text, { width, height, maxFontSize }) {
+  const capitalCount = text.match(/[A-Z]/g)?.length ?? 0;
+  const textWidthEm = capitalCount * CAPITAL_WIDTH + (text.length - capitalCount) * CHARACTER_WIDTH;
   const getTextHeight = (fontSize) =>
-    Math.ceil((text.length * CHARACTER_WIDTH * fontSize) / width) *
-    fontSize *
-    CERTIFICATE_LINE_HEIGHT;
+    Math.ceil((textWidthEm * fontSize) / width) * fontSize * CERTIFICATE_LINE_HEIGHT;
   let fontSize = maxFontSize;
   while (fontSize > MIN_FONT_SIZE && getTextHeight(fontSize) > height) fontSize -= 0.5;
   return fontSize;

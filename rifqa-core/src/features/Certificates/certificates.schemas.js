@@ -2,12 +2,10 @@ import { z } from 'zod';
 import { booleanField, describeRule, idField, lineField, optionalField } from '../../fields.js';
 import { CERTIFICATE_TEMPLATE_NAMES } from './certificateTemplates.js';
 
-export const CERTIFICATE_LANGUAGES = ['ar', 'en'];
-
 /** `bodyMd` keeps the name of the post's field, but a certificate prints it as plain text. */
 export const certificateContentSchema = z.object({
   template: z.enum(CERTIFICATE_TEMPLATE_NAMES),
-  language: z.enum(CERTIFICATE_LANGUAGES),
+  language: z.enum(['ar', 'en']),
   title: lineField(80),
   bodyMd: optionalField(lineField(280)),
   signatory: optionalField(lineField(80)),

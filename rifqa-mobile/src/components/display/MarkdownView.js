@@ -41,7 +41,7 @@ const markdownParser = new MarkdownIt('zero', { linkify: true }).enable(ENABLED_
 markdownParser.validateLink = isAllowedLink;
 markdownParser.core.ruler.push('simplify_inline_tokens', simplifyInlineTokens);
 
-const getNodeText = (node) => node.content + node.children.map(getNodeText).join('');
+const getNodeText = (node) => (node.content ?? '') + node.children.map(getNodeText).join('');
 
 function MarkdownLink({ url, children }) {
   const { t } = useTranslation();

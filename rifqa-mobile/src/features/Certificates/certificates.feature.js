@@ -1,1 +1,26 @@
-export const certificatesFeature = { screens: [] };
+export const certificatesFeature = {
+  screens: [
+    {
+      name: 'Certificates',
+      path: 'certificates',
+      titleKey: 'certificates.title',
+      icon: 'ribbon',
+      permission: 'issueCertificates',
+      getComponent: () => require('./screens/CertificatesScreen').CertificatesScreen,
+    },
+    {
+      name: 'CertificateForm',
+      path: 'certificates/edit/:batchId?',
+      titleKey: 'certificates.title',
+      permission: 'issueCertificates',
+      getComponent: () => require('./screens/CertificateFormScreen').CertificateFormScreen,
+    },
+    {
+      name: 'CertificateBatch',
+      path: 'certificates/batches/:batchId',
+      titleKey: 'certificates.title',
+      permission: 'issueCertificates',
+      getComponent: () => require('./screens/CertificateBatchScreen').CertificateBatchScreen,
+    },
+  ],
+};

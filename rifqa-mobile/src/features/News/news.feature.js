@@ -1,1 +1,20 @@
-export const newsFeature = { screens: [] };
+export const newsFeature = {
+  screens: [
+    {
+      name: 'News',
+      path: 'news',
+      titleKey: 'news.title',
+      tabTitleKey: 'news.tabTitle',
+      icon: 'newspaper',
+      permission: 'signedIn',
+      getComponent: () => require('./screens/NewsScreen').NewsScreen,
+    },
+    {
+      name: 'PostForm',
+      path: 'news/edit/:postId?',
+      titleKey: 'news.title',
+      permission: 'publishNews',
+      getComponent: () => require('./screens/PostFormScreen').PostFormScreen,
+    },
+  ],
+};
