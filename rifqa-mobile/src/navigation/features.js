@@ -19,6 +19,7 @@ import { guestsFeature } from '../features/Guests/guests.feature';
 import { inboxFeature } from '../features/Inbox/inbox.feature';
 import { leagueFeature } from '../features/League/league.feature';
 import { newsFeature } from '../features/News/news.feature';
+import { offlineFeature } from '../features/Offline/offline.feature';
 import { overviewFeature } from '../features/Overview/overview.feature';
 import { participantsFeature } from '../features/Participants/participants.feature';
 import { permissionsFeature } from '../features/Permissions/permissions.feature';
@@ -64,6 +65,7 @@ export const FEATURES = [
   inboxFeature,
   leagueFeature,
   newsFeature,
+  offlineFeature,
   overviewFeature,
   participantsFeature,
   permissionsFeature,

@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-// Background tasks read the tokens while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK };
+// Background tasks read the tokens while the phone is locked. A backup must not copy them.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage = {
   getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),

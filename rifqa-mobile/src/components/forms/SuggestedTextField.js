@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { FormField } from './FormField';
 import { Input } from './Input';
 import { PillGroup } from './PillGroup';
 
 /** A TextField with `suggestions` (strings) that fill it with one tap. */
 export function SuggestedTextField({ suggestions, kind, ...fieldProps }) {
+  const { t } = useTranslation();
   const options = suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }));
   return (
     <FormField {...fieldProps}>
@@ -13,6 +15,7 @@ export function SuggestedTextField({ suggestions, kind, ...fieldProps }) {
           <Input
             label={fieldProps.label}
             kind={kind}
+            placeholder={t('forms.typeYourOwn')}
             value={value}
             onChangeText={onChange}
             hasError={hasError}
