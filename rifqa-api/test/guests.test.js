@@ -70,7 +70,7 @@ test('revoking a code signs its guest out and stops the code', async () => {
 test('hours outside the range are refused at the field', async () => {
   const { api } = await createGuestCode();
   const expectedCodes = [
-    [0, 'notPositive'],
+    [0, 'noHours'],
     [-1, 'tooSmall'],
     [MAX_GUEST_HOURS + 1, 'tooBig'],
     ['soon', 'notNumber'],

@@ -6,12 +6,13 @@ import { deleteQueryCache } from './queryCache';
 
 /**
  * `accounts` maps the id of each person signed in on this device to their `GET /me` profile.
+ * `pendingRevocations` lists sessions that were signed out here and still exist on the server.
  * `viewedSeason` is set while an admin reads a season other than the current one.
  */
 export const useAccountStore = createPersistedStore(
   'accounts',
-  { accounts: {}, activeAccountId: null, viewedSeason: null },
-  { partialize: ({ accounts, activeAccountId }) => ({ accounts, activeAccountId }) },
+  { accounts: {}, activeAccountId: null, pendingRevocations: [], viewedSeason: null },
+  { partialize: ({ viewedSeason, ...persistedState }) => persistedState },
 );
 
 export const PersonContext = createContext(null);
@@ -23,6 +24,11 @@ export function usePerson() {
 
 export function usePermission(permission) {
   return hasPermission(usePerson(), permission);
+}
+
+/** Returns the stored profile of `accountId`, or undefined when it is not signed in. */
+export function getAccount(accountId) {
+  return useAccountStore.getState().accounts[accountId];
 }
 
 /** Stores a sign-in response and makes its person the active account. */
@@ -50,6 +56,18 @@ export async function removeAccount(accountId) {
     return { accounts, activeAccountId: Object.keys(accounts)[0] ?? null, viewedSeason: null };
   });
   await Promise.all([deleteTokens(accountId), deleteQueryCache(accountId)]);
+}
+
+export function addPendingRevocation({ associationId, sessionId }) {
+  useAccountStore.setState(({ pendingRevocations }) => ({
+    pendingRevocations: [...pendingRevocations, { associationId, sessionId }],
+  }));
+}
+
+export function removePendingRevocation({ sessionId }) {
+  useAccountStore.setState(({ pendingRevocations }) => ({
+    pendingRevocations: pendingRevocations.filter((pending) => pending.sessionId !== sessionId),
+  }));
 }
 
 /** Pass `{ id, name }` to read that season, or null to return to the current one. */

@@ -1,10 +1,18 @@
 import { create as createAxios } from 'axios';
 import { commonRefusals } from 'rifqa-core';
-import { removeAccount, updateAccount } from './accountStore';
+import {
+  addPendingRevocation,
+  getAccount,
+  removeAccount,
+  removePendingRevocation,
+  updateAccount,
+  useAccountStore,
+} from './accountStore';
 import { ApiError, toApiError, UNREACHABLE } from './apiError';
 import { reportReachability } from './connectivity';
 import { loadInstallId, readTokens, writeTokens } from './credentials';
 import { i18n } from './i18n';
+import { showErrorToast } from './toast';
 
 export const REQUEST_TIMEOUT_MS = 5000;
 const FILE_TIMEOUT_MS = 120_000;
@@ -26,6 +34,7 @@ export function createApiClient({ baseUrl, adapter }) {
   const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
   const pendingRefreshes = new Map();
   let installIdPromise;
+  let isRevoking = false;
 
   async function sendRequest(config, token) {
     installIdPromise ??= loadInstallId();
@@ -41,12 +50,34 @@ export function createApiClient({ baseUrl, adapter }) {
         throw new Error('Received text/html, probably from a captive portal');
       }
       reportReachability(true);
+      sendPendingRevocations();
       return response.data;
     } catch (cause) {
       const error = toApiError(cause);
       reportReachability(error.code !== UNREACHABLE);
       throw error;
     }
+  }
+
+  /** Runs whenever the server has answered. A revocation that fails stays for the next run. */
+  async function sendPendingRevocations() {
+    const { pendingRevocations } = useAccountStore.getState();
+    if (isRevoking || pendingRevocations.length === 0) return;
+    isRevoking = true;
+    await Promise.allSettled(
+      pendingRevocations.map(async (revocation) => {
+        await sendRequest({ method: 'POST', url: '/auth/revoke', data: revocation });
+        removePendingRevocation(revocation);
+      }),
+    );
+    isRevoking = false;
+  }
+
+  /** Signs out on the device at once, and on the server as soon as it can be reached. */
+  async function signOut(account) {
+    addPendingRevocation(account);
+    await removeAccount(account.id);
+    await sendPendingRevocations();
   }
 
   async function rotateTokens(accountId, expiredToken) {
@@ -56,11 +87,15 @@ export function createApiClient({ baseUrl, adapter }) {
       if (!stored) throw new ApiError({ code: commonRefusals.NOT_SIGNED_IN.code }, 401);
       const data = { refreshToken: stored.refreshToken };
       const session = await sendRequest({ method: 'POST', url: '/auth/refresh', data });
-      await writeTokens(accountId, session);
+      // The account may have signed out while the refresh was in flight.
+      if (getAccount(accountId)) await writeTokens(accountId, session);
       updateAccount(session.person);
       return session;
     } catch (error) {
-      if (isSignedOutError(error)) await removeAccount(accountId);
+      if (isSignedOutError(error) && getAccount(accountId)) {
+        await removeAccount(accountId);
+        showErrorToast(error);
+      }
       throw error;
     }
   }
@@ -121,5 +156,5 @@ export function createApiClient({ baseUrl, adapter }) {
   /** Updates the online state. It never rejects. */
   const checkHealth = () => sendRequest({ url: '/health' }).catch(() => null);
 
-  return { baseUrl, forAccount, checkHealth };
+  return { baseUrl, forAccount, checkHealth, signOut };
 }

@@ -13,7 +13,7 @@ export const guestsRefusals = defineRefusals({
 export const guestCodeSchema = z.object({
   hours: numberField(0, MAX_GUEST_HOURS).refine(
     (hours) => hours > 0,
-    describeRule('notPositive', 'Must be greater than 0'),
+    describeRule('noHours', 'Must be greater than 0'),
   ),
   displayName: optionalField(displayNameField()),
 });

@@ -1,1 +1,12 @@
-export const auditFeature = { screens: [] };
+export const auditFeature = {
+  screens: [
+    {
+      name: 'AuditLog',
+      path: 'audit-log',
+      titleKey: 'audit.title',
+      icon: 'footsteps',
+      permission: 'readAuditLog',
+      getComponent: () => require('./screens/AuditLogScreen').AuditLogScreen,
+    },
+  ],
+};

@@ -1,7 +1,9 @@
+import { HeldPhoneBar } from './components/HeldPhoneBar';
+import { PhoneRequestBanner } from './components/PhoneRequestBanner';
 import { ProfileSync } from './components/ProfileSync';
 
 export const authFeature = {
-  accountComponents: [ProfileSync],
+  accountComponents: [ProfileSync, HeldPhoneBar, PhoneRequestBanner],
   screens: [
     {
       name: 'SignIn',
@@ -10,6 +12,34 @@ export const authFeature = {
       permission: 'anyone',
       isSignedOutOnly: true,
       getComponent: () => require('./screens/SignInScreen').SignInScreen,
+    },
+    {
+      name: 'AddCard',
+      path: 'settings/add-card',
+      titleKey: 'auth.addCard',
+      permission: 'signedIn',
+      getComponent: () => require('./screens/AddCardScreen').AddCardScreen,
+    },
+    {
+      name: 'ResetPassword',
+      path: 'reset-password',
+      titleKey: 'auth.password.resetTitle',
+      permission: 'anyone',
+      getComponent: () => require('./screens/ResetPasswordScreen').ResetPasswordScreen,
+    },
+    {
+      name: 'SetPassword',
+      path: 'set-password',
+      titleKey: 'auth.password.setTitle',
+      permission: 'anyone',
+      getComponent: () => require('./screens/SetPasswordScreen').SetPasswordScreen,
+    },
+    {
+      name: 'ChangePassword',
+      path: 'settings/password',
+      titleKey: 'auth.password.change',
+      permission: 'admin',
+      getComponent: () => require('./screens/ChangePasswordScreen').ChangePasswordScreen,
     },
   ],
 };

@@ -1,1 +1,26 @@
-export const guestsFeature = { screens: [] };
+export const guestsFeature = {
+  screens: [
+    {
+      name: 'GuestCodes',
+      path: 'guest-codes',
+      titleKey: 'guests.title',
+      icon: 'ticket',
+      permission: 'inviteGuests',
+      getComponent: () => require('./screens/GuestCodesScreen').GuestCodesScreen,
+    },
+    {
+      name: 'GuestCodeForm',
+      path: 'guest-codes/new',
+      titleKey: 'guests.add',
+      permission: 'inviteGuests',
+      getComponent: () => require('./screens/GuestCodeFormScreen').GuestCodeFormScreen,
+    },
+    {
+      name: 'GuestCode',
+      path: 'guest-codes/:guestId',
+      titleKey: 'guests.code',
+      permission: 'inviteGuests',
+      getComponent: () => require('./screens/GuestCodeScreen').GuestCodeScreen,
+    },
+  ],
+};

@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
-import { updateAccount, useAccountStore } from '../../../services/accountStore';
+import { updateAccount, useAccountStore, usePerson } from '../../../services/accountStore';
 import { useApiQuery } from '../../../services/api.hooks';
 
-/** Keeps the stored profile (role, permissions, team, season) equal to the server's. */
+const POLL_INTERVAL_MS = 30_000;
+const HELD_POLL_INTERVAL_MS = 3000;
+
+/** Keeps the stored profile (role, permissions, team, season, hold) equal to the server's. */
 export function ProfileSync() {
+  const { isHeld } = usePerson();
   const isCurrentSeason = useAccountStore((state) => state.viewedSeason === null);
   const { data: person } = useApiQuery('/me', {
     enabled: isCurrentSeason,
+    refetchInterval: isHeld ? HELD_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
     meta: { persist: false },
   });
   useEffect(() => {

@@ -1,26 +1,53 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cardSignInSchema } from 'rifqa-core/Auth';
-import { TextField } from '../../../components/forms/fields';
-import { useSchemaForm } from '../../../components/forms/schemaForm';
-import { SubmitButton } from '../../../components/forms/SubmitButton';
+import { View } from 'react-native';
+import { Button } from '../../../components/forms/Button';
+import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { Screen } from '../../../components/layout/Screen';
-import { addAccount } from '../../../services/accountStore';
-import { useApiMutation } from '../../../services/api.hooks';
+import { usePreferences } from '../../../services/preferences';
+import { useSignInAttempt } from '../auth.hooks';
+import { BrandHero } from '../components/BrandHero';
+import { CardSignInForm } from '../components/CardSignInForm';
+import { StaffSignInForm } from '../components/StaffSignInForm';
+
+function LanguageSwitch() {
+  const { t, i18n } = useTranslation();
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="globe-outline"
+      label={t('auth.otherLanguage')}
+      onPress={() => usePreferences.setState({ language: i18n.language === 'ar' ? 'en' : 'ar' })}
+    />
+  );
+}
 
 export function SignInScreen() {
   const { t } = useTranslation();
-  const signIn = useApiMutation((api, body) => api.post('/auth/card', body), {
-    onSuccess: addAccount,
-  });
-  const form = useSchemaForm({
-    schema: cardSignInSchema,
-    defaultValues: { code: '' },
-    onSubmit: (body) => signIn.mutateAsync(body),
-  });
+  const [tab, setTab] = useState('card');
+  const attempt = useSignInAttempt();
+  const tabOptions = [
+    { value: 'card', label: t('auth.cardCode') },
+    { value: 'staff', label: t('auth.staff') },
+  ];
+
+  function selectTab(nextTab) {
+    attempt.clearError();
+    setTab(nextTab);
+  }
+
   return (
-    <Screen title={t('common.appName')}>
-      <TextField form={form} name="code" kind="code" label={t('auth.cardCode')} />
-      <SubmitButton form={form} label={t('auth.signIn')} />
+    <Screen title={t('auth.welcome')} actions={<LanguageSwitch />}>
+      <BrandHero caption={t('auth.tagline')} className="max-h-[340px] grow" />
+      <View className="w-full max-w-md gap-4 self-center">
+        <SegmentedTabs options={tabOptions} value={tab} onChange={selectTab} />
+        {tab === 'card' ? (
+          <CardSignInForm attempt={attempt} />
+        ) : (
+          <StaffSignInForm attempt={attempt} />
+        )}
+      </View>
     </Screen>
   );
 }
