@@ -74,6 +74,23 @@ test('sheetIndex chooses another sheet', async () => {
   assert.deepEqual(await readRows(content, { sheetIndex: 1 }), EXPECTED_ROWS);
 });
 
+test('separator names the separator of a file that is too ragged to tell', async () => {
+  const rows = await readRows('Summer\nname;team\nAnas;Stars', { separator: 'semicolon' });
+  assert.deepEqual(rows, [['Anas', 'student', 'Stars', null, []]]);
+});
+
+test('a line of millions of cells is refused', async () => {
+  assertRefusal(
+    await previewRoster(admin, Buffer.alloc(MAX_UPLOAD_BYTES - 1, ',')),
+    rosterImportRefusals.ROSTER_TOO_COMPLEX,
+  );
+});
+
+test('a workbook far over the row limit is refused for its rows', async () => {
+  const content = await buildWorkbook({ Roster: Array(3 * MAX_ROSTER_ROWS).fill(['Anas']) });
+  assertRefusal(await previewRoster(admin, content), rosterImportRefusals.ROSTER_TOO_MANY_ROWS);
+});
+
 test('a truncated workbook is refused', async () => {
   const content = (await buildWorkbook({ Roster: TABLE })).subarray(0, 2000);
   assertRefusal(await previewRoster(admin, content), rosterImportRefusals.ROSTER_UNREADABLE);

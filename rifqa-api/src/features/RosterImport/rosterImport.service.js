@@ -20,7 +20,7 @@ const mapTeamIds = (teams) => new Map(teams.map((team) => [toNameKey(team.name),
 async function readRoster(file, options) {
   if (!file && !options.text) throw createFieldError('file', 'required', 'A file is required');
   const source = file ? { bytes: file.buffer } : { text: options.text };
-  return parseRoster(await readSheets(source), options);
+  return parseRoster(await readSheets({ ...source, separator: options.separator }), options);
 }
 
 function addUnknownTeamProblem(row) {

@@ -9,6 +9,8 @@ import { isPlaceholder, isTotalLabel, matchRole } from './rosterVocabulary.js';
 
 // Excel writes "?" for each letter that the chosen encoding lacks, and "#REF!" for a broken formula.
 const DAMAGED_TEXT_PATTERN = /[\ufffd\p{Cc}]|\?\?|^#(N\/A|[A-Z/0]+[!?])$/u;
+// A number, a date, an email, or a name with its phone after an unrecognised separator.
+const NOT_NAME_PATTERN = /^[\p{N}\p{P}\s+]+$|\S@\S+\.\S|[;|]\s*\+?\p{N}{5}/u;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+?\d+$/i;
 
 const intactText = z
@@ -22,7 +24,7 @@ const FIELD_SCHEMAS = {
   displayName: intactText
     .pipe(displayNameField())
     .refine(
-      (name) => /\p{L}/u.test(name) && !/[;|]\s*\+?\d{5}|\S@\S+\.\S/.test(name),
+      (name) => !NOT_NAME_PATTERN.test(name),
       describeRule('notName', 'Must be a name, without a phone number or an email'),
     ),
   role: z

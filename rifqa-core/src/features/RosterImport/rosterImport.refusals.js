@@ -16,7 +16,7 @@ export const rosterImportRefusals = defineRefusals({
   ROSTER_EMPTY: [422, 'The roster has no rows'],
   ROSTER_NO_NAME_COLUMN: [
     422,
-    'No column is headed "name" or "الاسم"; add that heading, or pass columns',
+    'No column is headed "name" or "الاسم"; add that heading, or pass columns or separator',
   ],
   ROSTER_HAS_PROBLEMS: [422, 'Some rows have problems, so nothing was saved'],
 });

@@ -1,10 +1,16 @@
 import { finished } from 'node:stream/promises';
 import ExcelJS from 'exceljs';
 import { RefusalError } from 'rifqa-core';
-import { MAX_UNPACKED_WORKBOOK_BYTES, rosterImportRefusals } from 'rifqa-core/RosterImport';
+import {
+  MAX_ROSTER_ROWS,
+  MAX_UNPACKED_WORKBOOK_BYTES,
+  rosterImportRefusals,
+} from 'rifqa-core/RosterImport';
 import yauzl from 'yauzl';
 import { appendRow } from './sheetRows.js';
 
+// Leaves room for rows that are formatted but empty.
+const MAX_SHEET_ROWS = 2 * MAX_ROSTER_ROWS;
 // Parts of a worksheet that hold no values. exceljs expands a validation to every cell it covers.
 const IGNORED_NODES = [
   'cols',
@@ -64,10 +70,16 @@ function readWorksheet(worksheet) {
 export async function readWorkbook(buffer) {
   try {
     await assertUnpackedSize(buffer);
-    const workbook = await new ExcelJS.Workbook().xlsx.load(buffer, { ignoreNodes: IGNORED_NODES });
+    const workbook = await new ExcelJS.Workbook().xlsx.load(buffer, {
+      ignoreNodes: IGNORED_NODES,
+      maxRows: MAX_SHEET_ROWS,
+    });
     return workbook.worksheets.filter(({ state }) => state === 'visible').map(readWorksheet);
   } catch (error) {
     if (error instanceof RefusalError) throw error;
+    if (error.message.startsWith('Max row count')) {
+      throw new RefusalError(rosterImportRefusals.ROSTER_TOO_MANY_ROWS);
+    }
     throw new RefusalError(rosterImportRefusals.ROSTER_UNREADABLE);
   }
 }
