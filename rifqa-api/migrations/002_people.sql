@@ -18,9 +18,11 @@ CREATE TABLE people (
   guest_expires_at timestamptz,
   erased_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now(),
-  PRIMARY KEY (association_id, id),
-  UNIQUE (association_id, card_number)
+  PRIMARY KEY (association_id, id)
 );
+-- Partial, so that the planner cannot choose it for a lookup by id and scan the whole association.
+CREATE UNIQUE INDEX people_card_number_unique ON people (association_id, card_number)
+  WHERE card_number IS NOT NULL;
 -- Sign-in takes no association, so an admin's email is unique across all of them.
 CREATE UNIQUE INDEX people_admin_email_unique ON people (email) WHERE role = 'admin';
 
