@@ -75,6 +75,16 @@ test('a file name loses its directories and control characters', async () => {
   assert.equal(file.fileName, 'محضر.pdf');
 });
 
+test("a phone's percent-encoded file name is decoded", async () => {
+  const file = await prepareDocument(toUpload(buildSamplePdf(), encodeURIComponent('محضر 1.pdf')));
+  assert.equal(file.fileName, 'محضر 1.pdf');
+});
+
+test('a file name keeps a literal percent sign', async () => {
+  const file = await prepareDocument(toUpload(buildSamplePdf(), 'ضريبة 15%.pdf'));
+  assert.equal(file.fileName, 'ضريبة 15%.pdf');
+});
+
 test('an image above 60 megapixels is refused from its header', async () => {
   const photo = await buildSampleJpeg();
   const frameHeaderOffset = photo.indexOf(Buffer.from([0xff, 0xc0]));

@@ -4,6 +4,8 @@ import { fileRefusals, MAX_UPLOAD_BYTES } from 'rifqa-core/Files';
 import { ApiError } from './apiError';
 import { prepareDocument, prepareImage } from './uploadFile';
 
+export const DOCUMENT_MIME_TYPES = ['application/pdf', 'image/*'];
+
 // Each picker resolves to `{ name, uri, formPart }` for `api.upload`, or to null when cancelled.
 
 function assertUploadSize(byteCount) {

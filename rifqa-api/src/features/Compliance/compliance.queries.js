@@ -1,7 +1,4 @@
-import { getDayInZone } from 'rifqa-core';
-
-// An association has no time zone of its own before its first season.
-const FALLBACK_TIMEZONE = 'Asia/Riyadh';
+import { DEFAULT_TIMEZONE, getDayInZone } from 'rifqa-core';
 
 /** Every statement passes the association as $1 and today as $2. */
 const ITEM_COLUMNS = `
@@ -9,7 +6,7 @@ const ITEM_COLUMNS = `
   due_date - $2::date AS days_left, NOT done AND due_date < $2::date AS is_overdue`;
 
 function getScopeValues({ associationId, season, now }) {
-  return [associationId, getDayInZone(now, season?.timezone ?? FALLBACK_TIMEZONE)];
+  return [associationId, getDayInZone(now, season?.timezone ?? DEFAULT_TIMEZONE)];
 }
 
 /** Open items come first, soonest due first, which puts the overdue ones at the top. */

@@ -11,8 +11,18 @@ const PDF_SIGNATURE = '%PDF-';
 const DOCUMENT_IMAGE_DIMENSION = 2400;
 const MAX_BASE_NAME_LENGTH = 100;
 
+/** React Native's FormData percent-encodes a file name, and a browser does not. */
+function decodeFileName(fileName) {
+  try {
+    return decodeURIComponent(fileName);
+  } catch {
+    return fileName;
+  }
+}
+
 function buildFileName(upload, extension) {
-  const baseName = normalizeLine(parse(upload.originalname).name.replace(/\p{Cc}/gu, ''));
+  const originalName = decodeFileName(upload.originalname);
+  const baseName = normalizeLine(parse(originalName).name.replace(/\p{Cc}/gu, ''));
   return `${baseName.slice(0, MAX_BASE_NAME_LENGTH).toWellFormed() || 'file'}.${extension}`;
 }
 

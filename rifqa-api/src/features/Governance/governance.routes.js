@@ -29,6 +29,7 @@ export function createGovernanceRoutes() {
       upload: DOCUMENT_UPLOAD,
       body: governanceItemSchema,
       status: 201,
+      idempotent: true,
       handle: (context, { body, file }) => createGovernanceItem(context, body, file),
     },
     {

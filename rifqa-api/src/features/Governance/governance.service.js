@@ -1,4 +1,5 @@
 import { createFieldError } from 'rifqa-core';
+import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
 import {
@@ -11,7 +12,7 @@ import * as queries from './governance.queries.js';
 
 /** Runs `writeItem(transaction)`, which returns the item, and audits it as `action`. */
 function changeItem(context, action, writeItem) {
-  return context.database.runTransaction(async (transaction) => {
+  return runIdempotentTransaction(context, async (transaction) => {
     const item = await writeItem(transaction);
     await recordAudit(transaction, context, {
       action,

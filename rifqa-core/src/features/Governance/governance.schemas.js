@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { booleanField, dayField, idField, lineField, optionalField } from '../../fields.js';
 
+export const GOVERNANCE_KINDS = ['meeting', 'decision'];
+
 const editableFieldsSchema = z.object({
   title: lineField(200),
   date: dayField(),
@@ -9,7 +11,7 @@ const editableFieldsSchema = z.object({
 });
 
 export const governanceItemSchema = editableFieldsSchema.extend({
-  kind: z.enum(['meeting', 'decision']).default('meeting'),
+  kind: z.enum(GOVERNANCE_KINDS).default('meeting'),
 });
 
 export const governanceItemChangesSchema = editableFieldsSchema

@@ -1,8 +1,9 @@
 // The value of each field is a file from `filePicker`, or null.
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
-import { pickDocument, pickImage } from '../../services/filePicker';
+import { Image, StyleSheet, View } from 'react-native';
+import { DOCUMENT_MIME_TYPES, pickDocument, pickImage } from '../../services/filePicker';
 import { showErrorToast } from '../../services/toast';
+import { Icon } from '../display/Icon';
 import { IconBadge } from '../display/IconBadge';
 import { RemoteImage } from '../display/RemoteImage';
 import { ListRow } from '../layout/ListRow';
@@ -10,7 +11,18 @@ import { Button } from './Button';
 import { FormField } from './FormField';
 import { IconButton } from './IconButton';
 
-const THUMBNAIL_STYLE = { width: 64, height: 64, borderRadius: 12 };
+/** The icon shows through when a browser cannot decode the image, as with HEIC. */
+function Thumbnail({ file }) {
+  return (
+    <View
+      aria-hidden
+      className="h-16 w-16 items-center justify-center overflow-hidden rounded-xl bg-primary-soft"
+    >
+      <Icon name="image-outline" tone="primary" />
+      <Image source={{ uri: file.uri }} style={StyleSheet.absoluteFill} />
+    </View>
+  );
+}
 
 function PickButton({ pickFile, onPicked, ...buttonProps }) {
   async function openPicker() {
@@ -19,6 +31,18 @@ function PickButton({ pickFile, onPicked, ...buttonProps }) {
   }
   return (
     <Button isCompact variant="secondary" className="grow" onPress={openPicker} {...buttonProps} />
+  );
+}
+
+function CameraButton({ onPicked }) {
+  const { t } = useTranslation();
+  return (
+    <PickButton
+      icon="camera-outline"
+      label={t('files.takePhoto')}
+      pickFile={() => pickImage('camera')}
+      onPicked={onPicked}
+    />
   );
 }
 
@@ -43,13 +67,7 @@ export function ImageField({ currentUrl, ...fieldProps }) {
           {value ? (
             <PickedFileRow
               file={value}
-              leading={
-                <Image
-                  accessibilityLabel={value.name}
-                  source={{ uri: value.uri }}
-                  style={THUMBNAIL_STYLE}
-                />
-              }
+              leading={<Thumbnail file={value} />}
               onRemove={() => onChange(null)}
             />
           ) : null}
@@ -61,12 +79,7 @@ export function ImageField({ currentUrl, ...fieldProps }) {
             />
           ) : null}
           <View className="flex-row flex-wrap gap-2">
-            <PickButton
-              icon="camera-outline"
-              label={t('files.takePhoto')}
-              pickFile={() => pickImage('camera')}
-              onPicked={onChange}
-            />
+            <CameraButton onPicked={onChange} />
             <PickButton
               icon="images-outline"
               label={t('files.chooseImage')}
@@ -80,7 +93,7 @@ export function ImageField({ currentUrl, ...fieldProps }) {
   );
 }
 
-export function DocumentField({ mimeTypes = ['application/pdf', 'image/*'], ...fieldProps }) {
+export function DocumentField({ mimeTypes = DOCUMENT_MIME_TYPES, ...fieldProps }) {
   const { t } = useTranslation();
   return (
     <FormField {...fieldProps}>
@@ -92,12 +105,15 @@ export function DocumentField({ mimeTypes = ['application/pdf', 'image/*'], ...f
             onRemove={() => onChange(null)}
           />
         ) : (
-          <PickButton
-            icon="attach"
-            label={t('files.chooseFile')}
-            pickFile={() => pickDocument(mimeTypes)}
-            onPicked={onChange}
-          />
+          <View className="flex-row flex-wrap gap-2">
+            <PickButton
+              icon="attach"
+              label={t('files.chooseFile')}
+              pickFile={() => pickDocument(mimeTypes)}
+              onPicked={onChange}
+            />
+            {mimeTypes.includes('image/*') ? <CameraButton onPicked={onChange} /> : null}
+          </View>
         )
       }
     </FormField>

@@ -1,1 +1,63 @@
-export const committeesFeature = { screens: [] };
+export const committeesFeature = {
+  screens: [
+    {
+      name: 'Committees',
+      path: 'committees',
+      titleKey: 'committees.title',
+      icon: 'briefcase',
+      permission: 'manageTeams',
+      getComponent: () => require('./screens/CommitteesScreen').CommitteesScreen,
+    },
+    {
+      name: 'CommitteeForm',
+      path: 'committees/edit/:committeeId?',
+      titleKey: 'committees.title',
+      permission: 'manageTeams',
+      getComponent: () => require('./screens/CommitteeFormScreen').CommitteeFormScreen,
+    },
+    {
+      name: 'Committee',
+      path: 'committee/:committeeId',
+      titleKey: 'committees.committee',
+      permission: 'admin',
+      getComponent: () => require('./screens/CommitteeScreen').CommitteeScreen,
+    },
+    {
+      name: 'MyCommittee',
+      path: 'my-committee',
+      titleKey: 'committees.mine',
+      icon: 'briefcase',
+      permission: 'committee',
+      getComponent: () => require('./screens/MyCommitteeScreen').MyCommitteeScreen,
+    },
+    {
+      name: 'Expenses',
+      path: 'expenses',
+      titleKey: 'expenses.awaiting',
+      permission: 'manageFinance',
+      getComponent: () => require('./screens/ExpensesScreen').ExpensesScreen,
+    },
+    {
+      name: 'ExpenseForm',
+      path: 'expenses/new',
+      titleKey: 'expenses.add',
+      permission: 'committee',
+      getComponent: () => require('./screens/ExpenseFormScreen').ExpenseFormScreen,
+    },
+    {
+      name: 'Expense',
+      path: 'expense/:expenseId',
+      titleKey: 'expenses.expense',
+      permission: 'member',
+      getComponent: () => require('./screens/ExpenseScreen').ExpenseScreen,
+    },
+    {
+      name: 'Prizes',
+      path: 'prizes',
+      titleKey: 'prizes.title',
+      icon: 'gift',
+      permission: 'grantCoins',
+      getComponent: () => require('./screens/PrizesScreen').PrizesScreen,
+    },
+  ],
+};

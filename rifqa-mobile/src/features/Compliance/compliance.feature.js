@@ -1,1 +1,19 @@
-export const complianceFeature = { screens: [] };
+export const complianceFeature = {
+  screens: [
+    {
+      name: 'Compliance',
+      path: 'compliance',
+      titleKey: 'compliance.title',
+      icon: 'shield-checkmark',
+      permission: 'manageCompliance',
+      getComponent: () => require('./screens/ComplianceScreen').ComplianceScreen,
+    },
+    {
+      name: 'ComplianceForm',
+      path: 'compliance/edit/:itemId?',
+      titleKey: 'compliance.title',
+      permission: 'manageCompliance',
+      getComponent: () => require('./screens/ComplianceFormScreen').ComplianceFormScreen,
+    },
+  ],
+};

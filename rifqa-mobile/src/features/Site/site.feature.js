@@ -1,1 +1,19 @@
-export const siteFeature = { screens: [] };
+export const siteFeature = {
+  screens: [
+    {
+      name: 'Site',
+      path: 'site',
+      titleKey: 'site.title',
+      icon: 'globe',
+      permission: 'manageSite',
+      getComponent: () => require('./screens/SiteScreen').SiteScreen,
+    },
+    {
+      name: 'SiteForm',
+      path: 'site/edit',
+      titleKey: 'site.edit',
+      permission: 'manageSite',
+      getComponent: () => require('./screens/SiteFormScreen').SiteFormScreen,
+    },
+  ],
+};

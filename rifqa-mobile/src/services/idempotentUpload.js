@@ -1,0 +1,28 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { commonRefusals } from 'rifqa-core';
+import { useApiMutation, useInvalidateQueries } from './api.hooks';
+import { showErrorToast, showToast } from './toast';
+
+/**
+ * A mutation that uploads a form to `path` and creates at most one record. The form keeps one
+ * Idempotency-Key while it is mounted, so sending it again after a lost reply adds nothing.
+ */
+export function useIdempotentUpload(path, { successMessage }) {
+  const { t } = useTranslation();
+  const invalidateQueries = useInvalidateQueries();
+  const [headers] = useState(() => ({ 'Idempotency-Key': randomUUID() }));
+
+  return useApiMutation((api, fields) => api.upload(path, fields, { headers }), {
+    successMessage,
+    onError(error) {
+      if (error.code === commonRefusals.IDEMPOTENCY_KEY_REUSED.code) {
+        invalidateQueries();
+        showToast(t('files.alreadySaved'), 'info');
+      } else {
+        showErrorToast(error);
+      }
+    },
+  });
+}
