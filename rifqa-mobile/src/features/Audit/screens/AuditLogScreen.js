@@ -1,34 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
+import { HOUR_MS } from 'rifqa-core';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../services/formatters';
-import { useDebouncedValue } from '../../../services/time.hooks';
+import { useDebouncedValue, useNow } from '../../../services/time.hooks';
+import { DayHeading } from '../../Schedule/components/DayHeading';
 import { useAuditEntries } from '../audit.hooks';
 import { AuditEntryRow } from '../components/AuditEntryRow';
 import { AuditFilterBar } from '../components/AuditFilterBar';
 
 const EMPTY_FILTERS = { search: '', actorId: '', action: '', fromDay: '', toDay: '' };
 
-function DayHeading({ day }) {
-  const { formatDay, formatHijriDay } = useFormatters();
-  return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-2 pt-1">
-      <AppText role="heading" variant="strong">
-        {formatDay(day)}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {formatHijriDay(day)}
-      </AppText>
-    </View>
-  );
-}
-
 export function AuditLogScreen() {
   const { t } = useTranslation();
   const { getDay } = useFormatters();
+  const today = getDay(useNow(HOUR_MS));
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const entriesQuery = useAuditEntries(useDebouncedValue(filters));
   const isFiltered = Object.values(filters).some(Boolean);
@@ -39,10 +27,10 @@ export function AuditLogScreen() {
     const isFirstOfDay =
       index === 0 || getDay(entriesQuery.data.items[index - 1].createdAt) !== day;
     return (
-      <>
-        {isFirstOfDay ? <DayHeading day={day} /> : null}
+      <View className="gap-2.5">
+        {isFirstOfDay ? <DayHeading day={day} today={today} /> : null}
         <AuditEntryRow entry={entry} />
-      </>
+      </View>
     );
   }
 

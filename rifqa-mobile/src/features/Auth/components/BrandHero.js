@@ -1,19 +1,20 @@
 import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Svg, { Defs, G, Pattern, Rect, SvgXml } from 'react-native-svg';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, Path, Pattern, Rect, SvgXml } from 'react-native-svg';
 import { BRAND_COLORS, renderBrandMarkSvg } from 'rifqa-core/Brand';
 import { AppText } from '../../../components/display/AppText';
 
-const MARK_SIZE = 96;
+// Below this window height the hero shrinks, so that the form under it stays in view.
+const COMPACT_WINDOW_HEIGHT = 760;
 const MARK_SVG = renderBrandMarkSvg({
   starColor: BRAND_COLORS.white,
   figureColor: BRAND_COLORS.teal,
 });
 const TEXT_STYLE = { color: BRAND_COLORS.white };
-// Two of these squares make an eight-pointed star whose tips touch the neighbouring tiles' stars.
 const TILE_SIZE = 68;
-const STAR_SQUARE = { x: 10, y: 10, width: 48, height: 48 };
+// An eight-pointed star whose tips touch those of the neighbouring tiles.
+const STAR_PATH = 'M34 0l10 10h14v14l10 10-10 10v14H44L34 68 24 58H10V44L0 34l10-10V10h14z';
 
 function StarLattice() {
   const patternId = useId().replace(/\W/g, '');
@@ -27,10 +28,13 @@ function StarLattice() {
             width={TILE_SIZE}
             height={TILE_SIZE}
           >
-            <G fill="none" stroke={BRAND_COLORS.white} strokeOpacity={0.08} strokeWidth={1.5}>
-              <Rect {...STAR_SQUARE} />
-              <Rect {...STAR_SQUARE} transform={`rotate(45 ${TILE_SIZE / 2} ${TILE_SIZE / 2})`} />
-            </G>
+            <Path
+              d={STAR_PATH}
+              fill={BRAND_COLORS.white}
+              fillOpacity={0.03}
+              stroke={BRAND_COLORS.white}
+              strokeOpacity={0.07}
+            />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
@@ -40,18 +44,25 @@ function StarLattice() {
 }
 
 /** Rifqa's mark and name above `caption`, in the brand's colours in both themes. */
-export function BrandHero({ caption, className = '' }) {
+export function BrandHero({ caption }) {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const markSize = isCompact ? 64 : 108;
   return (
     <View
-      className={`items-center justify-center overflow-hidden rounded-dialog p-5 ${className}`}
+      className={`items-center justify-center overflow-hidden rounded-dialog px-5 ${isCompact ? 'py-3' : 'py-8'}`}
       style={{ backgroundColor: BRAND_COLORS.teal }}
     >
       <StarLattice />
       <View aria-hidden>
-        <SvgXml xml={MARK_SVG} width={MARK_SIZE} height={MARK_SIZE} />
+        <SvgXml xml={MARK_SVG} width={markSize} height={markSize} />
       </View>
-      <AppText role="heading" variant="display" align="center" style={TEXT_STYLE}>
+      <AppText
+        role="heading"
+        variant={isCompact ? 'title' : 'display'}
+        align="center"
+        style={TEXT_STYLE}
+      >
         {t('common.appName')}
       </AppText>
       <AppText align="center" style={TEXT_STYLE}>
