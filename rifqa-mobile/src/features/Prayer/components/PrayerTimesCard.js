@@ -1,19 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
-import { Icon } from '../../../components/display/Icon';
 import { Card } from '../../../components/layout/Card';
 import { createFormatters } from '../../../services/formatters';
 import { usePrayerDay } from '../prayer.hooks';
-
-const ICONS = {
-  fajr: 'cloudy-night',
-  sunrise: 'partly-sunny',
-  dhuhr: 'sunny',
-  asr: 'hourglass',
-  maghrib: 'contrast',
-  isha: 'moon',
-};
+import { PrayerIcon } from './PrayerIcon';
 
 function PrayerRow({ name, time, isNext, action }) {
   const { t } = useTranslation();
@@ -22,10 +13,7 @@ function PrayerRow({ name, time, isNext, action }) {
     <View
       className={`min-h-12 flex-row items-center gap-3 rounded-field px-3 py-1.5 ${isNext ? 'bg-primary-soft' : 'bg-card'}`}
     >
-      <Icon
-        name={isNext ? ICONS[name] : `${ICONS[name]}-outline`}
-        tone={isNext ? 'primary' : 'muted'}
-      />
+      <PrayerIcon name={name} tone={isNext ? 'primary' : 'muted'} />
       <AppText variant={isNext ? 'strong' : 'body'} tone={tone} className="flex-1">
         {t(`prayer.names.${name}`)}
       </AppText>

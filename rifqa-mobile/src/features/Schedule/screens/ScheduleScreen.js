@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReminderDate } from 'rifqa-core/Alerts';
-import { IconButton } from '../../../components/forms/IconButton';
+import { Button } from '../../../components/forms/Button';
 import { usePermission } from '../../../services/accountStore';
 import { AlertPermissionBanner } from '../../Alerts/components/AlertPermissionBanner';
 import { ReminderToggle } from '../../Alerts/components/AlertToggle';
@@ -23,9 +23,11 @@ export function ScheduleScreen({ navigation }) {
       <Agenda
         title={t('schedule.title')}
         actions={
-          <IconButton
-            icon="moon-outline"
-            label={t('schedule.openPrayerTimes')}
+          <Button
+            isCompact
+            variant="secondary"
+            icon="moon"
+            label={t('prayer.title')}
             onPress={() => navigation.navigate('PrayerTimes')}
           />
         }
