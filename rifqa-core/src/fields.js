@@ -78,9 +78,12 @@ export const booleanField = () => z.union([z.boolean(), z.stringbool()]);
 
 export const dayField = () => z.iso.date().refine(isSupportedYear, 'Year must be 2000 to 2099');
 
-/** An ISO 8601 time with an offset. The parsed value is still a string. */
+/** An ISO 8601 time with an offset, parsed to UTC: PostgreSQL rejects some valid ISO offsets. */
 export const instantField = () =>
-  z.iso.datetime({ offset: true }).refine(isSupportedYear, 'Year must be 2000 to 2099');
+  z.iso
+    .datetime({ offset: true, abort: true })
+    .refine(isSupportedYear, 'Year must be 2000 to 2099')
+    .overwrite((text) => new Date(text).toISOString());
 
 /** Blank text and null parse to null (clear the value); an absent key stays absent. */
 export const optionalField = (schema) =>

@@ -3,6 +3,7 @@ import { commonRefusals, hasPermission, PERMISSIONS, RefusalError } from 'rifqa-
 import { FileResponse } from '../utils/fileResponse.js';
 import { createAuthenticator } from './authentication.js';
 import { readIdempotency } from './idempotency.js';
+import { assertFiltersExist } from './queryFilters.js';
 import { resolveSeason } from './seasonScope.js';
 import { queueUpload } from './uploadQueue.js';
 import { readInput } from './validation.js';
@@ -35,6 +36,7 @@ function createRouteHandler(route, { database, clock, authenticate }) {
 
     async function handleRequest() {
       const input = await readInput(route, request, response);
+      if (input.query) await assertFiltersExist(context, input.query);
       if (route.idempotent) context.idempotency = readIdempotency(request, input);
       const status = route.getStatus?.(input) ?? route.status ?? 200;
       sendResult(response, status, await route.handle(context, input));
