@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { addCalendarDays, getDayInZone, getInstantInZone } from 'rifqa-core';
+import { addCalendarDays, DEFAULT_TIMEZONE, getDayInZone, getInstantInZone } from 'rifqa-core';
 import { createAssociation } from '../../../dev/fixtures.js';
 import { reconcileWallets } from '../../src/features/Bank/reconciliation.js';
 
@@ -25,8 +25,8 @@ export function postTransfer(sender, recipient, amount, headers) {
 
 /** Returns the instant of `time` (HH:mm) in Riyadh, `dayOffset` days from the system's today. */
 export function getRiyadhInstant(dayOffset, time) {
-  const day = addCalendarDays(getDayInZone(new Date(), 'Asia/Riyadh'), dayOffset);
-  return getInstantInZone(day, time, 'Asia/Riyadh');
+  const day = addCalendarDays(getDayInZone(new Date(), DEFAULT_TIMEZONE), dayOffset);
+  return getInstantInZone(day, time, DEFAULT_TIMEZONE);
 }
 
 export async function assertLedgerReconciles(database) {
