@@ -67,6 +67,13 @@ test("adding another association's person adds nobody", async () => {
   assert.equal((await admin.api.get(`/committees/${committee.id}`)).body.memberCount, 2);
 });
 
+test("removing another association's person answers 404", async () => {
+  const { admin, committee } = await createCommitteeFixture(server);
+  const { member } = await createCommitteeFixture(server);
+  const response = await admin.api.delete(`/committees/${committee.id}/members/${member.id}`);
+  assertRefusal(response, commonRefusals.NOT_FOUND);
+});
+
 test('a new treasurer replaces the previous one', async () => {
   const { admin, committee, member, treasurer } = await createCommitteeFixture(server);
   const { body } = await admin.api.patch(`/committees/${committee.id}/members/${member.id}`, {

@@ -15,12 +15,13 @@ export async function loadCommittee(executor, context, committeeId) {
 function changeCommittee(context, { committeeId, ...auditEntry }, applyChange) {
   return context.database.runTransaction(async (transaction) => {
     const committee = requireFound(await queries.lockCommittee(transaction, context, committeeId));
+    const result = await applyChange(transaction, committee);
     await recordAudit(transaction, context, {
       ...auditEntry,
       targetId: committeeId,
       details: { ...auditEntry.details, label: committee.name },
     });
-    return applyChange(transaction, committee);
+    return result;
   });
 }
 
