@@ -11,7 +11,7 @@ function hasAttended({ studentIndex, age, isInProgress }) {
   if (LAPSED_STUDENT_INDEXES.includes(studentIndex)) return age >= LAPSED_ACTIVITY_COUNT;
   // The students with demo logins are left for the user to scan.
   if (isInProgress) return studentIndex > 1 && studentIndex % 3 !== 0;
-  return (studentIndex * 7 + age * 3) % (8 + (age % 5)) !== 1;
+  return (studentIndex + age * 3) % (5 + ((age * 7) % 12)) !== 1;
 }
 
 export async function seedAttendance(demo) {

@@ -30,7 +30,8 @@ async function generateServiceWorker() {
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,
     clientsClaim: true,
-    skipWaiting: true,
+    // An open page keeps its own version, whose lazily loaded files it may still need.
+    skipWaiting: false,
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(`generateSW reported: ${warnings.join('; ')}`);

@@ -11,7 +11,10 @@ import { useRepeatFilter } from './repeatFilter';
 import { Viewfinder } from './Viewfinder';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
-const WINDOW_HEIGHT_RATIO = 0.34;
+const MIN_HEIGHT = 170;
+const MAX_HEIGHT = 320;
+// Leaves room for a header above the camera and a result below it.
+const RESERVED_HEIGHT = 470;
 const VIEWFINDER_RATIO = 0.76;
 
 function CameraNotice({ title, message, action }) {
@@ -24,7 +27,8 @@ function CameraNotice({ title, message, action }) {
 
 function CameraFrame({ isActive, tone, onBarcodeScanned }) {
   const { t } = useTranslation();
-  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.max(MIN_HEIGHT, Math.min(availableHeight, MAX_HEIGHT));
   const [status, setStatus] = useState('loading');
   const [isTorchOn, setIsTorchOn] = useState(false);
 

@@ -8,7 +8,7 @@ const CORNER_ANGLES = [0, 90, 180, 270];
 /** Corner marks over the camera preview, in the dark theme's colour for `tone`. */
 export function Viewfinder({ size, tone = 'text' }) {
   return (
-    <View aria-hidden className="absolute inset-0 items-center justify-center">
+    <View aria-hidden className="absolute inset-0 items-center justify-center bg-black/30">
       <Svg width={size} height={size} viewBox="0 0 100 100">
         {CORNER_ANGLES.map((angle) => (
           <Path

@@ -9,7 +9,7 @@ export function useQrToken() {
   const isFocused = useIsFocused();
   const hasSeason = usePerson().seasonId !== null;
   return useApiQuery('/qr-token', {
-    // A launch on another screen still fetches one token, for use offline.
+    // Under another screen it still fetches a first token, for use offline.
     enabled: (query) => hasSeason && (isFocused || query.state.data === undefined),
     staleTime: 0,
     refetchInterval: QR_TOKEN_TTL_MS - REQUEST_TIMEOUT_MS,

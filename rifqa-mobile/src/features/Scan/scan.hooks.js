@@ -9,7 +9,7 @@ import { prepareVerifier, verifyQrText } from './tokenVerifier';
 
 // A "card" is the body of POST /scans: `{ token }` or `{ cardCode }`.
 
-const ROSTER_POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const POLL_OPTIONS = { refetchInterval: 5 * MINUTE_MS };
 
 /** A mutation that asks the server who holds a card. */
 export function useCardLookup() {
@@ -46,9 +46,8 @@ function matchCard({ token, cardCode }, { roster, scanKey, now }) {
 export function useCardIdentifier() {
   const api = useApi();
   const isOnline = useIsOnline();
-  const rosterQuery = useRoster({ refetchInterval: ROSTER_POLL_INTERVAL_MS });
-  const { data: roster, refetch: refetchRoster } = rosterQuery;
-  const scanKey = useScanKey().data;
+  const { data: roster, refetch: refetchRoster } = useRoster(POLL_OPTIONS);
+  const scanKey = useScanKey(POLL_OPTIONS).data;
   const toServerTime = useServerClock();
 
   useEffect(() => {

@@ -77,7 +77,7 @@ function Headcount({ activity }) {
     const toggleButton = (
       <IconButton
         icon={isCounted ? 'arrow-undo' : 'checkmark'}
-        isPrimary={!isCounted}
+        tone="primary"
         label={t(labelKey, { name: getStudentName(student) })}
         onPress={() => setCounted(activity.id, student.id, !isCounted)}
       />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MINUTE_MS } from 'rifqa-core';
+import { getActivityPhase } from 'rifqa-core/Schedule';
 import { Tag } from '../../../components/display/Tag';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListScreen } from '../../../components/layout/ListScreen';
@@ -9,7 +10,7 @@ import { useFormatters } from '../../../services/formatters';
 import { useNow } from '../../../services/time.hooks';
 import { useSchedule } from '../../Schedule/schedule.hooks';
 import { useAttendanceCounts } from '../attendance.hooks';
-import { ActivityRow } from '../components/ActivityRow';
+import { DatedActivityRow } from '../components/DatedActivityRow';
 import { NoActivitiesMessage } from '../components/NoActivitiesMessage';
 import { UnsentScansLink } from '../components/UnsentScansLink';
 
@@ -50,15 +51,15 @@ export function RollCallsScreen({ navigation }) {
       items={period === 'elapsed' ? activities.reverse() : activities}
       empty={<NoActivitiesMessage />}
       renderItem={(activity) => (
-        <ActivityRow
+        <DatedActivityRow
           activity={activity}
           onPress={() => navigation.navigate('Roll', { activityId: activity.id })}
         >
           <CountTags
-            isInProgress={Date.parse(activity.startsAt) <= now && now < Date.parse(activity.endsAt)}
+            isInProgress={getActivityPhase(activity, now) === 'inProgress'}
             {...counts.find(({ activityId }) => activityId === activity.id)}
           />
-        </ActivityRow>
+        </DatedActivityRow>
       )}
     >
       <UnsentScansLink />

@@ -30,7 +30,7 @@ function StarPattern() {
     <View aria-hidden className="absolute inset-0">
       <Svg width="100%" height="100%" viewBox="0 0 100 140" preserveAspectRatio="xMidYMid slice">
         {STARS.map(({ x, y, size }) => {
-          const square = { x: -size / 2, y: -size / 2, width: size, height: size, rx: size / 7 };
+          const square = { x: -size / 2, y: -size / 2, width: size, height: size, rx: size / 16 };
           return (
             <G key={y} transform={`translate(${x} ${y})`} fill={colors.onPrimary} opacity={0.08}>
               <Rect {...square} />

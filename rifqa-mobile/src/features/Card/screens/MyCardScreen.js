@@ -16,9 +16,9 @@ const STATUS_TAGS = {
   closed: { tone: 'muted', icon: 'lock-closed' },
 };
 
-function getCardStatus(person, isOnline) {
+function getCardStatus(person, isRefreshing) {
   if (person.seasonStatus === 'closed') return 'closed';
-  return isOnline ? 'live' : 'saved';
+  return isRefreshing ? 'live' : 'saved';
 }
 
 function CardView({ person, token, status }) {
@@ -38,7 +38,7 @@ export function MyCardScreen() {
   const { t } = useTranslation();
   const person = usePerson();
   const tokenQuery = useQrToken();
-  const status = getCardStatus(person, useIsOnline());
+  const status = getCardStatus(person, useIsOnline() && !tokenQuery.isError);
 
   if (person.seasonId === null) {
     return (

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
 import { IconBadge } from '../../../components/display/IconBadge';
 import { ListRow } from '../../../components/layout/ListRow';
-import { ActivityRow } from '../../Attendance/components/ActivityRow';
+import { DatedActivityRow } from '../../Attendance/components/DatedActivityRow';
 
 function RunningCount({ activityId, roll }) {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ export function ActivityBar({ activity, roll, onPress }) {
     );
   }
   return (
-    <ActivityRow
+    <DatedActivityRow
       activity={activity}
       leading={null}
       trailing={chevron}

@@ -4,7 +4,7 @@ import { listNearestActivities } from 'rifqa-core/Attendance';
 import { Icon } from '../../../components/display/Icon';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Sheet } from '../../../components/layout/Sheet';
-import { ActivityRow } from '../../Attendance/components/ActivityRow';
+import { DatedActivityRow } from '../../Attendance/components/DatedActivityRow';
 import { NoActivitiesMessage } from '../../Attendance/components/NoActivitiesMessage';
 import { useSchedule } from '../../Schedule/schedule.hooks';
 
@@ -19,7 +19,7 @@ export function ActivityPickerSheet({ selectedId, now, onSelect, onClose }) {
     return (
       <View className="gap-2.5">
         {activities.map((activity) => (
-          <ActivityRow
+          <DatedActivityRow
             key={activity.id}
             activity={activity}
             trailing={

@@ -4,7 +4,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
 import { Icon } from '../../../components/display/Icon';
-import { Tag } from '../../../components/display/Tag';
 import { useTheme } from '../../../components/layout/ThemedRoot';
 import { SOFT_BACKGROUND_CLASSES } from '../../../constants/theme';
 import { MarkTags } from '../../Attendance/components/MarkTags';
@@ -30,7 +29,14 @@ export function GateResult({ result, mark }) {
       style={{ borderColor: colors[tone], borderStyle: mark?.isPending ? 'dashed' : 'solid' }}
     >
       <View className="flex-row items-center gap-3">
-        {student ? <AvatarPortrait avatar={student.avatar} size={56} /> : null}
+        {student ? (
+          <View
+            className="rounded-full p-1"
+            style={{ backgroundColor: student.teamColor ?? colors.card }}
+          >
+            <AvatarPortrait avatar={student.avatar} size={56} />
+          </View>
+        ) : null}
         <View className="flex-1">
           <AppText variant="heading" numberOfLines={2}>
             {title}
@@ -41,12 +47,9 @@ export function GateResult({ result, mark }) {
         </View>
         <Icon name={icon} tone={tone} size={44} />
       </View>
-      {student ? (
+      {mark ? (
         <View className="flex-row flex-wrap gap-1.5">
-          {student.teamName ? (
-            <Tag tone="muted" label={student.teamName} dotColor={student.teamColor} />
-          ) : null}
-          {mark ? <MarkTags mark={mark} /> : null}
+          <MarkTags mark={mark} />
         </View>
       ) : null}
     </View>

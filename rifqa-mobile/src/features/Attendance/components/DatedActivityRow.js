@@ -2,10 +2,10 @@ import { IconBadge } from '../../../components/display/IconBadge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { useFormatters } from '../../../services/formatters';
 
-export function ActivityRow({ activity, ...rowProps }) {
+export function DatedActivityRow({ activity, ...rowProps }) {
   const { formatDateTime } = useFormatters();
   const badgeProps =
-    activity.type === 'trip' ? { icon: 'bus', tone: 'coin' } : { icon: 'calendar' };
+    activity.type === 'trip' ? { icon: 'bus', tone: 'info' } : { icon: 'sparkles' };
   return (
     <ListRow
       title={activity.title}
