@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { hasPermission } from 'rifqa-core';
+import { IconBadge } from '../../../components/display/IconBadge';
+import { ListRow } from '../../../components/layout/ListRow';
+import { Section } from '../../../components/layout/Section';
+import { usePerson } from '../../../services/accountStore';
+
+const isSeasonStudent = (person) => person.role === 'student' && person.seasonId !== null;
+
+const LINKS = [
+  {
+    screenName: 'StudentProfile',
+    icon: 'pulse',
+    permission: 'followUpStudents',
+    appliesTo: isSeasonStudent,
+  },
+  { screenName: 'CoinHistory', icon: 'receipt', permission: 'staff', appliesTo: isSeasonStudent },
+  {
+    screenName: 'SupervisorLimits',
+    icon: 'options',
+    permission: 'manageLimits',
+    appliesTo: (person) => person.role === 'supervisor' && person.seasonId !== null,
+  },
+  {
+    screenName: 'PersonPermissions',
+    icon: 'key',
+    permission: 'managePermissions',
+    appliesTo: (person) => person.role !== 'student' && person.cardStatus === 'active',
+  },
+  {
+    screenName: 'PersonalData',
+    icon: 'shield-checkmark',
+    permission: 'managePeople',
+    appliesTo: () => true,
+  },
+];
+
+/** Links to the other screens about `person` that the viewer may open. */
+export function PersonLinks({ person }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const viewer = usePerson();
+  const links = LINKS.filter(
+    (link) => link.appliesTo(person) && hasPermission(viewer, link.permission),
+  );
+  return (
+    <Section title={t('navigation.more')}>
+      {links.map(({ screenName, icon }) => (
+        <ListRow
+          key={screenName}
+          title={t(`participants.links.${screenName}`)}
+          leading={<IconBadge icon={icon} size={38} />}
+          onPress={() => navigation.navigate(screenName, { personId: person.id })}
+        />
+      ))}
+    </Section>
+  );
+}
