@@ -21,8 +21,9 @@ export function describeTxnTitle(t, txn, ownerId) {
   return t(`bank.txnTitles.${getTitleKey(txn, ownerId)}`, { fromName, toName, byName });
 }
 
-/** A salary's note is the day on which it fell due. */
-export function describeTxnNote(t, txn, formatDay) {
-  const isDueDay = txn.kind === 'salary' && daySchema.safeParse(txn.note).success;
-  return isDueDay ? t('bank.salaryFor', { day: formatDay(txn.note, 'd MMMM') }) : txn.note;
+/** A salary's note is the day on which it fell due, which matters only when it was paid later. */
+export function describeTxnNote(t, txn, { formatDay, getDay }) {
+  if (txn.kind !== 'salary' || !daySchema.safeParse(txn.note).success) return txn.note;
+  if (txn.note === getDay(txn.createdAt)) return null;
+  return t('bank.salaryFor', { day: formatDay(txn.note, 'd MMMM') });
 }

@@ -7,7 +7,7 @@ import { useFormatters } from '../../../services/formatters';
 
 /** The eight-pointed star, centred in a 100 by 100 view box. */
 function StarShape({ side, ...groupProps }) {
-  const square = { x: 50 - side / 2, y: 50 - side / 2, width: side, height: side, rx: side / 8 };
+  const square = { x: 50 - side / 2, y: 50 - side / 2, width: side, height: side, rx: side / 14 };
   return (
     <G {...groupProps}>
       <Rect {...square} />
@@ -23,7 +23,6 @@ function GoldCoin() {
       <Circle cx={50} cy={50} r={48} fill={PALETTE.dark.coin} />
       <Circle cx={50} cy={50} r={38} fill="none" stroke={PALETTE.light.coin} strokeWidth={3} />
       <StarShape side={38} fill={PALETTE.light.coin} />
-      <Circle cx={50} cy={50} r={8} fill={PALETTE.dark.coin} />
     </Svg>
   );
 }

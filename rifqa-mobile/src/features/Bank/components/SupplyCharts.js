@@ -1,21 +1,26 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addCalendarDays } from 'rifqa-core';
+import { addCalendarDays, HOUR_MS } from 'rifqa-core';
 import { groupSupplyPeriods } from 'rifqa-core/Bank';
 import { AppText } from '../../../components/display/AppText';
 import { ColumnChart } from '../../../components/display/ColumnChart';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { useFormatters } from '../../../services/formatters';
+import { useNow } from '../../../services/time.hooks';
+import { useSeason } from '../../Seasons/seasons.hooks';
 
 const MAX_COLUMN_COUNT = 7;
 const RANGES = ['wholeSeason', 'lastDays'];
 
-/** `days` must not be empty. The charts end on the last day with a transaction. */
+/** `days` must not be empty. The charts end today or, in a closed season, on the last of `days`. */
 export function SupplyCharts({ days }) {
   const { t } = useTranslation();
-  const { formatDay } = useFormatters();
+  const { formatDay, getDay } = useFormatters();
+  const today = getDay(useNow(HOUR_MS));
+  const isSeasonActive = useSeason().data?.status === 'active';
   const [range, setRange] = useState('wholeSeason');
-  const lastDay = days.at(-1).date;
+  const lastTxnDay = days.at(-1).date;
+  const lastDay = isSeasonActive && today > lastTxnDay ? today : lastTxnDay;
   const firstDay =
     range === 'wholeSeason' ? days[0].date : addCalendarDays(lastDay, 1 - MAX_COLUMN_COUNT);
   const { periodDays, periods } = groupSupplyPeriods(days, {

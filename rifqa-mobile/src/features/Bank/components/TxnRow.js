@@ -25,11 +25,11 @@ const KIND_BADGES = {
 /** Shows `txn` from the side of wallet `ownerId`. Without `ownerId` the row names the student. */
 export function TxnRow({ txn, ownerId, onPress }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDay, formatInteger } = useFormatters();
+  const { formatDateTime, formatDay, formatInteger, getDay } = useFormatters();
   const walletId = ownerId ?? getDefaultOwnerId(txn);
   const change = getBalanceChange(txn, walletId);
   const title = describeTxnTitle(t, txn, walletId);
-  const note = describeTxnNote(t, txn, formatDay);
+  const note = describeTxnNote(t, txn, { formatDay, getDay });
   const feeNote =
     txn.fee > 0 && change < 0 ? t('bank.feeNote', { amount: txn.amount, fee: txn.fee }) : null;
   const details = [ownerId ? null : title, note, feeNote].filter(Boolean);
