@@ -15,14 +15,18 @@ const SELECT_FLAG_COLUMNS = `
                   WHERE (association_id, activity_id, status) = ($1, activity.id, 'present'))
     ORDER BY starts_at DESC
     LIMIT $5
+  ), recent_attendee AS (
+    SELECT person_id AS id FROM attendance
+    WHERE association_id = $1 AND activity_id IN (SELECT id FROM recent_activity)
+      AND ($3::uuid[] IS NULL OR person_id = ANY ($3))
   ), reward_period AS MATERIALIZED (
     SELECT least($4, closed_at) - make_interval(hours => 24 * $6) AS starts_at,
            start_date::timestamp AT TIME ZONE timezone AS season_starts_at
     FROM seasons WHERE (association_id, id) = ($1, $2)
   ), rewarded_person AS (
-    SELECT txn.to_id AS id FROM coin_txns txn
+    SELECT DISTINCT txn.to_id AS id FROM coin_txns txn
     WHERE (txn.association_id, txn.season_id, txn.kind) = ($1, $2, 'grant')
-      AND txn.to_id IS NOT NULL AND ($3::uuid[] IS NULL OR txn.to_id = ANY ($3))
+      AND txn.to_id IS NOT NULL AND ($3 IS NULL OR txn.to_id = ANY ($3))
       AND txn.created_at > (SELECT starts_at FROM reward_period)
       AND NOT EXISTS (SELECT FROM coin_txns WHERE (association_id, refund_of_id) = ($1, txn.id))
     UNION
@@ -31,20 +35,18 @@ const SELECT_FLAG_COLUMNS = `
       AND person_id IS NOT NULL AND published_at > (SELECT starts_at FROM reward_period)
   )
   SELECT membership.person_id,
-    (SELECT count(*) = $5 FROM recent_activity
-     WHERE recent_activity.starts_at >= membership.joined_at
-       AND (recent_activity.id, membership.person_id) NOT IN (
-         SELECT activity_id, person_id FROM attendance
-         WHERE association_id = $1 AND activity_id IN (SELECT id FROM recent_activity)
-           AND ($3 IS NULL OR person_id = ANY ($3)))
-    ) AS repeated_absence,
+    (SELECT count(*) = $5 FROM recent_activity)
+      AND membership.joined_at <= (SELECT min(starts_at) FROM recent_activity)
+      AND membership.person_id NOT IN (SELECT id FROM recent_attendee) AS repeated_absence,
     greatest(membership.joined_at, reward_period.season_starts_at) <= reward_period.starts_at
       AND membership.person_id NOT IN (SELECT id FROM rewarded_person) AS unrewarded,
     membership.person_id IN (
       SELECT student_id FROM follow_ups WHERE (association_id, season_id, status) = ($1, $2, 'open')
+        AND ($3 IS NULL OR student_id = ANY ($3))
     ) AS open_note,
     membership.person_id IN (
       SELECT buyer_id FROM orders WHERE (association_id, season_id, status) = ($1, $2, 'pending')
+        AND ($3 IS NULL OR buyer_id = ANY ($3))
     ) AS pending_order
   FROM memberships membership
   JOIN people person ON (person.association_id, person.id) = ($1, membership.person_id)

@@ -8,6 +8,7 @@ import {
   updateNote,
 } from './followUp.service.js';
 import { insertNote, selectNote, selectNotes } from './notes.queries.js';
+import { assertStudentFilter } from './studentFilter.js';
 
 export function createFollowUpRoutes() {
   return [
@@ -17,8 +18,10 @@ export function createFollowUpRoutes() {
       summary: 'List follow-up notes, newest first',
       permission: 'followUpStudents',
       query: followUpsQuerySchema,
-      handle: async (context, { query }) =>
-        toPage(await selectNotes(context.database, context, query)),
+      async handle(context, { query }) {
+        await assertStudentFilter(context, query.studentId);
+        return toPage(await selectNotes(context.database, context, query));
+      },
     },
     {
       method: 'POST',

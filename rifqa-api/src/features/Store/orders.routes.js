@@ -1,5 +1,7 @@
-import { ordersQuerySchema, ownOrdersQuerySchema, purchaseLineSchema } from 'rifqa-core/Store';
+import { pageQuerySchema } from 'rifqa-core/fields';
+import { ordersQuerySchema, purchaseLineSchema } from 'rifqa-core/Store';
 import { toPage } from '../../utils/pagination.js';
+import { assertStudentFilter } from '../FollowUp/studentFilter.js';
 import { selectOrders } from './orders.queries.js';
 import { cancelOrder, collectOrder, createOrder, loadOrder } from './orders.service.js';
 
@@ -25,14 +27,17 @@ export function createOrderRoutes() {
       summary: "List the season's orders, newest first",
       permission: 'staff',
       query: ordersQuerySchema,
-      handle: (context, { query }) => listOrders(context, query),
+      async handle(context, { query }) {
+        await assertStudentFilter(context, query.buyerId);
+        return listOrders(context, query);
+      },
     },
     {
       method: 'GET',
       path: '/me/orders',
       summary: "List the caller's orders, newest first",
       permission: 'student',
-      query: ownOrdersQuerySchema,
+      query: pageQuerySchema,
       handle: (context, { query }) => listOrders(context, { ...query, buyerId: context.caller.id }),
     },
     {

@@ -39,11 +39,8 @@ export const purchaseLineSchema = z.object({
   expectedPriceCoins: optionalField(coinsField()),
 });
 
-export const ownOrdersQuerySchema = pageQuerySchema.extend({
+export const ordersQuerySchema = pageQuerySchema.extend({
   status: optionalField(z.enum(ORDER_STATUSES)),
-});
-
-export const ordersQuerySchema = ownOrdersQuerySchema.extend({
   buyerId: optionalField(idField()),
   code: optionalField(codeField()),
 });

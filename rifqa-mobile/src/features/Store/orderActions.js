@@ -1,4 +1,5 @@
 // Each hook asks for confirmation and then sends one money action.
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { calculateTotalCoins, describeLines, describeOrder, storeRefusals } from 'rifqa-core/Store';
 import { CodeText } from '../../components/display/CodeText';
@@ -8,11 +9,16 @@ import { useMoneyAction } from '../../services/moneyAction';
 import { showErrorToast } from '../../services/toast';
 
 export function useBuyItem(item, { onSuccess, onUnknown }) {
+  const queryClient = useQueryClient();
   const { t } = useTranslation();
   const { formatCoins } = useFormatters();
   const { submit, isPending, isDisabled } = useMoneyAction({
     path: '/orders',
-    onSuccess,
+    onSuccess(order) {
+      // The order screen then shows the code without a second request.
+      queryClient.setQueryData([`/orders/${order.id}`, {}], { ...order, imageUrl: item.imageUrl });
+      onSuccess(order);
+    },
     onUnknown,
     onRefusal(error, body) {
       if (error.code !== storeRefusals.PRICE_CHANGED.code) showErrorToast(error);

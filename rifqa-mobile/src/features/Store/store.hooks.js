@@ -1,7 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { storeRefusals } from 'rifqa-core/Store';
 import { useApiList, useApiMutation, useApiQuery } from '../../services/api.hooks';
+
+const ORDER_POLL_INTERVAL_MS = 10_000;
 
 export function useStoreItems() {
   return useApiQuery('/store-items');
@@ -64,10 +68,26 @@ export function usePendingOrders(options) {
   return useOrders({ status: 'pending' }, options);
 }
 
-export function useOwnOrders(status) {
-  return useApiList('/me/orders', { params: { status } });
+export function useOwnOrders() {
+  return useApiList('/me/orders');
 }
 
+function findCachedOwnOrder(queryClient, orderId) {
+  return queryClient
+    .getQueriesData({ queryKey: ['/me/orders'] })
+    .flatMap(([, list]) => list?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find((order) => order.id === orderId);
+}
+
+/** Starts from the cached list, so that the code shows offline, and polls while pending. */
 export function useOrder(orderId) {
-  return useApiQuery(`/orders/${orderId}`);
+  const queryClient = useQueryClient();
+  const isFocused = useIsFocused();
+  return useApiQuery(`/orders/${orderId}`, {
+    initialData: () => findCachedOwnOrder(queryClient, orderId),
+    staleTime: 0,
+    refetchInterval: ({ state }) =>
+      isFocused && state.data?.status === 'pending' ? ORDER_POLL_INTERVAL_MS : false,
+  });
 }

@@ -9,10 +9,9 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
 import { SearchInput } from '../../../components/forms/Input';
 import { Pill } from '../../../components/forms/PillGroup';
-import { ItemRow } from '../../Store/components/ItemRow';
 import { useStoreItems } from '../../Store/store.hooks';
 import { useBasket, useCounterSale } from '../counter.hooks';
-import { BasketStepper } from './BasketStepper';
+import { BasketItemRow } from './BasketItemRow';
 
 // More pills than this would push the charge button out of the sheet.
 const MAX_VISIBLE_ITEMS = 12;
@@ -64,7 +63,7 @@ function BasketForm({ items, student, isLive, onDone }) {
       {sale.isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
       <ItemPicker items={items} basket={basket} />
       {basket.lines.map((line) => (
-        <ItemRow key={line.id} item={line} action={<BasketStepper basket={basket} item={line} />} />
+        <BasketItemRow key={line.id} basket={basket} item={line} />
       ))}
       <Button
         label={basket.isEmpty ? t('counter.pickItems') : sale.chargeLabel}

@@ -12,10 +12,9 @@ import { Card } from '../../../components/layout/Card';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../services/formatters';
 import { StudentLookupSheet } from '../../Scan/components/StudentLookupSheet';
-import { ItemRow } from '../../Store/components/ItemRow';
 import { NoItemsMessage } from '../../Store/components/NoItemsMessage';
 import { useStoreItems } from '../../Store/store.hooks';
-import { BasketStepper } from '../components/BasketStepper';
+import { BasketItemRow } from '../components/BasketItemRow';
 import { useBasket, useCounterSale } from '../counter.hooks';
 
 function BasketSummary({ basket, sale, onScan }) {
@@ -87,9 +86,7 @@ export function CounterScreen({ navigation }) {
             <NoItemsMessage />
           )
         }
-        renderItem={(item) => (
-          <ItemRow item={item} action={<BasketStepper basket={basket} item={item} />} />
-        )}
+        renderItem={(item) => <BasketItemRow basket={basket} item={item} />}
         footer={
           basket.isEmpty ? null : (
             <BasketSummary basket={basket} sale={sale} onScan={() => setIsLookupOpen(true)} />

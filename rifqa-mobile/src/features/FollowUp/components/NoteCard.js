@@ -41,9 +41,14 @@ export function NoteCard({ followUp, showsStudent = false }) {
       </View>
       <AppText>{followUp.note}</AppText>
       <View className="flex-row items-center gap-2">
-        <AppText variant="caption" tone="muted" className="flex-1">
-          {`${followUp.supervisorName}\n${formatDateTime(followUp.at)}`}
-        </AppText>
+        <View className="flex-1">
+          <AppText variant="caption" tone="muted">
+            {followUp.supervisorName}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {formatDateTime(followUp.at)}
+          </AppText>
+        </View>
         <Button
           isCompact
           variant="secondary"

@@ -2,10 +2,11 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { ItemImage } from './ItemImage';
 import { PriceAndStock } from './PriceAndStock';
 
-export function ItemRow({ item, ...rowProps }) {
+/** `children` replace the price and stock. */
+export function ItemRow({ item, children, ...rowProps }) {
   return (
     <ListRow title={item.name} leading={<ItemImage url={item.imageUrl} />} {...rowProps}>
-      <PriceAndStock item={item} />
+      {children ?? <PriceAndStock item={item} />}
     </ListRow>
   );
 }

@@ -46,7 +46,8 @@ function BalanceBadge() {
 export function StoreScreen({ navigation }) {
   const { t } = useTranslation();
   const itemsQuery = useStoreItems();
-  const pendingOrders = useOwnOrders('pending').data?.items ?? [];
+  const orders = useOwnOrders().data?.items ?? [];
+  const pendingOrders = orders.filter((order) => order.status === 'pending');
   const openOrders = () => navigation.navigate('MyOrders');
 
   return (

@@ -6,7 +6,7 @@ import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
 import { IconBadge } from '../../../components/display/IconBadge';
 import { Tag } from '../../../components/display/Tag';
 import { confirmAction } from '../../../components/feedback/ConfirmDialog';
-import { IconButton } from '../../../components/forms/IconButton';
+import { Button } from '../../../components/forms/Button';
 import { ListRow } from '../../../components/layout/ListRow';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
@@ -35,10 +35,12 @@ function UndoViolationButton({ violation }) {
   }
 
   return (
-    <IconButton
-      icon="arrow-undo-outline"
-      label={t('violations.undo')}
-      disabled={isPending || isDisabled}
+    <Button
+      isCompact
+      variant="secondary"
+      label={t('violations.undoShort')}
+      isBusy={isPending}
+      disabled={isDisabled}
       onPress={confirmUndo}
     />
   );
