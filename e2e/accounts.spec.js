@@ -162,5 +162,5 @@ test('a withdrawn permission shows in the filtered audit log', async ({ associat
   await clickControl(page, 'What');
   await clickControl(page, 'Changed permissions', 'radio');
   await expect(findText(page, 'Falcons')).toBeHidden();
-  await expect(findText(page, 'Grant coins')).toBeVisible();
+  await expect(findText(page, 'Withdrawn: Grant coins')).toBeVisible();
 });

@@ -11,7 +11,7 @@ import { createFakeServer, failWithNetworkError, refuseWith } from './support/fa
 import { advanceTime, fillField, pressControl, renderApp } from './support/renderApp';
 import { buildPerson } from './support/samples';
 
-const student = buildPerson('student', { sessionId: '00000000-0000-4000-8000-0000000000d1' });
+const student = buildPerson('student');
 
 async function submitCode(code) {
   await fillField('Card code', code);

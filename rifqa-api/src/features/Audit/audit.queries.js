@@ -1,8 +1,5 @@
-import { normalizeSearchText } from 'rifqa-core';
+import { DEFAULT_TIMEZONE, normalizeSearchText } from 'rifqa-core';
 import { PAGE_SIZE } from '../../utils/pagination.js';
-
-// Days are the season's. Before the first season they are Saudi Arabia's.
-const FALLBACK_TIMEZONE = 'Asia/Riyadh';
 
 const SELECT_AUDIT_ENTRIES = `
   SELECT entry.seq, entry.action, entry.target_id, entry.details, entry.created_at,
@@ -33,7 +30,7 @@ export function selectAuditEntries(executor, { associationId, season }, filters)
     actorId,
     fromDay,
     toDay,
-    season?.timezone ?? FALLBACK_TIMEZONE,
+    season?.timezone ?? DEFAULT_TIMEZONE,
     search,
     normalizeSearchText(search ?? '').split(' '),
   ]);

@@ -107,8 +107,10 @@ export function useResendInvitation(personId) {
 export function useCopyInvitationLink(personId) {
   const { t } = useTranslation();
   return useApiMutation((api) => api.post(`/people/${personId}/invitation-link`), {
-    successMessage: t('auth.invitation.linkCopied'),
-    onSuccess: ({ url }) => Clipboard.setStringAsync(url),
+    async onSuccess({ url }) {
+      // A browser can refuse a copy that follows a request, so the link is also shown as text.
+      if (await Clipboard.setStringAsync(url)) showToast(t('auth.invitation.linkCopied'));
+    },
   });
 }
 

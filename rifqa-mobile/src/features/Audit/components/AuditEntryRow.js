@@ -11,14 +11,14 @@ const isScalar = (value) => typeof value === 'number' || typeof value === 'strin
 
 /** Returns Tag props for changed abilities, and for each value that has an `audit.details` text. */
 function listDetailTags(details, i18n) {
-  const describeAbilities = (abilities = [], tagProps) =>
-    abilities.map((ability) => ({
-      ...tagProps,
-      label: i18n.t(`permissions.abilities.${ability}`),
+  const describeAbilities = (key, tone) =>
+    (details[key] ?? []).map((ability) => ({
+      tone,
+      label: i18n.t(`audit.${key}`, { ability: i18n.t(`permissions.abilities.${ability}`) }),
     }));
   return [
-    ...describeAbilities(details.grantedAbilities, { tone: 'success', icon: 'add-circle' }),
-    ...describeAbilities(details.withdrawnAbilities, { tone: 'danger', icon: 'remove-circle' }),
+    ...describeAbilities('grantedAbilities', 'success'),
+    ...describeAbilities('withdrawnAbilities', 'danger'),
     ...Object.entries(details)
       .filter(([key, value]) => isScalar(value) && i18n.exists(`audit.details.${key}`))
       .map(([key, value]) => ({ tone: 'muted', label: i18n.t(`audit.details.${key}`, { value }) })),

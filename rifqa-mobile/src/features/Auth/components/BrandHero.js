@@ -12,9 +12,9 @@ const MARK_SVG = renderBrandMarkSvg({
   figureColor: BRAND_COLORS.teal,
 });
 const TEXT_STYLE = { color: BRAND_COLORS.white };
-const TILE_SIZE = 68;
-// An eight-pointed star whose tips touch those of the neighbouring tiles.
-const STAR_PATH = 'M34 0l10 10h14v14l10 10-10 10v14H44L34 68 24 58H10V44L0 34l10-10V10h14z';
+const TILE_SIZE = 80;
+const STAR_PATH = 'M20 3l5 5h7v7l5 5-5 5v7h-7l-5 5-5-5H8v-7l-5-5 5-5V8h7z';
+const STAR_PROPS = { d: STAR_PATH, fill: BRAND_COLORS.white, fillOpacity: 0.045 };
 
 function StarLattice() {
   const patternId = useId().replace(/\W/g, '');
@@ -28,13 +28,8 @@ function StarLattice() {
             width={TILE_SIZE}
             height={TILE_SIZE}
           >
-            <Path
-              d={STAR_PATH}
-              fill={BRAND_COLORS.white}
-              fillOpacity={0.03}
-              stroke={BRAND_COLORS.white}
-              strokeOpacity={0.07}
-            />
+            <Path {...STAR_PROPS} />
+            <Path {...STAR_PROPS} transform={`translate(${TILE_SIZE / 2} ${TILE_SIZE / 2})`} />
           </Pattern>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${patternId})`} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/display/AppText';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/forms/Button';
 import { usePermission } from '../../../services/accountStore';
@@ -38,6 +39,11 @@ export function InvitationBanner({ person }) {
         isBusy={copyLink.isPending}
         onPress={copyLink.mutate}
       />
+      {copyLink.data ? (
+        <AppText selectable variant="caption">
+          {copyLink.data.url}
+        </AppText>
+      ) : null}
     </Banner>
   );
 }

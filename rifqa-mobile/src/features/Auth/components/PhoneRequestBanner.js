@@ -11,7 +11,7 @@ import { PhoneDecisionButtons } from './PhoneDecisionButtons';
 export function PhoneRequestBanner() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const approval = usePerson().phoneApprovals?.[0];
+  const [approval] = usePerson().phoneApprovals;
   if (!approval || !isOnline) return null;
   return (
     <View aria-live="polite" className={`${CONTENT_CLASSES} pt-3`}>
