@@ -5,7 +5,11 @@ import { BRAND_COLORS, renderBrandMarkSvg } from 'rifqa-core/Brand';
 import { CARD_DOCUMENT_CSS, CARD_SIZE, CUT_MARK_MARGIN, GRID_SIZE } from './cardDocument.styles';
 
 export const CARDS_PER_PAGE = GRID_SIZE.columnCount * GRID_SIZE.rowCount;
-const LONG_NAME_LENGTH = 34;
+const NAME_FONT_SIZES = [
+  { maxLength: 20, points: 12 },
+  { maxLength: 40, points: 9.5 },
+  { maxLength: Infinity, points: 7.5 },
+];
 const CUT_MARK_ARM = 2;
 // A token is random, so any mask scans well, and naming one skips scoring all eight.
 const QR_OPTIONS = { type: 'svg', margin: 0, errorCorrectionLevel: 'M', maskPattern: 0 };
@@ -36,9 +40,8 @@ function renderHeader(associationName, note, markColors) {
 }
 
 function renderName({ displayName }) {
-  return html`<div dir="auto" class="name ${displayName.length > LONG_NAME_LENGTH && 'long'}">
-    ${displayName}
-  </div>`;
+  const { points } = NAME_FONT_SIZES.find(({ maxLength }) => displayName.length <= maxLength);
+  return html`<div dir="auto" class="name" style="font-size: ${points}pt">${displayName}</div>`;
 }
 
 function describeHolder({ role, teamName }, t) {

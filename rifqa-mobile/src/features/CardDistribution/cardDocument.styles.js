@@ -26,14 +26,12 @@ export const CARD_DOCUMENT_CSS = `
   header .note { max-width: 26mm; }
   .brand-mark { flex: none; width: 6.5mm; height: 6.5mm; }
   .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-  .name { font-size: 12pt; font-weight: 700; line-height: 1.3; overflow-wrap: anywhere; }
-  .name.long { font-size: 8pt; }
+  .name { font-weight: 700; line-height: 1.3; overflow-wrap: anywhere; }
   .code { font-weight: 700; letter-spacing: 0.12em; white-space: nowrap; }
 
   .card main { display: flex; flex: 1; min-height: 0; padding: 0 3mm; gap: 3mm; align-items: center; }
   .holder { display: flex; flex: 1; min-width: 0; flex-direction: column; align-items: center;
     gap: 1.2mm; text-align: center; }
-  .holder .name { max-height: 11.2mm; overflow: hidden; }
   .portrait { width: 17mm; height: 17mm; overflow: hidden; border: 0.7mm solid var(--team-color);
     border-radius: 50%; }
   .team { max-width: 100%; padding: 0.3mm 2.5mm; border-radius: 3mm; background: ${colors.mutedSoft};

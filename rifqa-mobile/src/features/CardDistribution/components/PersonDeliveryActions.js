@@ -4,15 +4,9 @@ import { Tag } from '../../../components/display/Tag';
 import { Button } from '../../../components/forms/Button';
 import { useDeliveryChannels } from '../../Auth/auth.hooks';
 import { usePrintCards, useSendCode } from '../cardDistribution.hooks';
+import { DELIVERY_STATUS_TONES } from '../deliveryStatuses';
 
 const BUTTON_PROPS = { isCompact: true, variant: 'secondary', className: 'grow basis-2/5' };
-const STATUS_TONES = {
-  queued: 'info',
-  sent: 'success',
-  delayed: 'coin',
-  rejected: 'danger',
-  failed: 'danger',
-};
 
 function SendButton({ person, channel }) {
   const { t } = useTranslation();
@@ -61,7 +55,7 @@ export function PersonDeliveryActions({ person }) {
       {Object.entries(person.deliveryStatuses).map(([channel, status]) => (
         <Tag
           key={channel}
-          tone={STATUS_TONES[status]}
+          tone={DELIVERY_STATUS_TONES[status]}
           label={`${t(`cardDistribution.${channel}.title`)}: ${t(`cardDistribution.statuses.${status}`)}`}
         />
       ))}

@@ -26,7 +26,12 @@ export function PeopleFilterBar({ search, onSearch, filters, onFilter }) {
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchInput label={t('participants.search')} value={search} onChangeText={onSearch} />
+          <SearchInput
+            label={t('participants.search')}
+            placeholder={t('participants.searchPlaceholder')}
+            value={search}
+            onChangeText={onSearch}
+          />
         </View>
         <IconButton
           icon="options-outline"

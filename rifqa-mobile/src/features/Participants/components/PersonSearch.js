@@ -33,7 +33,12 @@ export function PersonSearch({ role, renderPerson }) {
 
   return (
     <>
-      <SearchInput label={t('participants.search')} value={search} onChangeText={setSearch} />
+      <SearchInput
+        label={t('participants.search')}
+        placeholder={t('participants.searchPlaceholder')}
+        value={search}
+        onChangeText={setSearch}
+      />
       <View className="gap-2.5" style={{ minHeight: height * MIN_HEIGHT_RATIO }}>
         <QueryView query={peopleQuery}>{renderResults}</QueryView>
         {peopleQuery.hasNextPage ? (

@@ -55,7 +55,7 @@ function ParticipantDetails({ person, onEdit }) {
         <Banner icon="lock-closed" message={t('refusals.PERSON_NOT_MANAGEABLE')} />
       )}
       <PersonLinks person={person} />
-      {isManageable && person.seasonId && person.role !== 'admin' ? (
+      {isManageable && person.balance === 0 && person.role !== 'admin' ? (
         <DeleteButton
           label={t('participants.season.remove')}
           title={t('participants.season.removeTitle', { name: person.displayName })}
