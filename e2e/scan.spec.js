@@ -64,6 +64,24 @@ test('acceptance check 9: with the camera denied, Scan explains why and takes a 
   await expect(page.getByRole('dialog')).toContainText('Omar Alharbi');
 });
 
+test("a supervisor finds a student by name, grants coins and opens the student's page", async ({
+  association,
+  openApp,
+}) => {
+  const student = await association.addPerson('student', { displayName: 'أحمد الحربي' });
+  const page = await openApp({ person: await association.addPerson('supervisor') });
+  await clickControl(page, 'Find by name');
+  await fillField(page, "Student's name", 'احمد');
+  await page.getByRole('button', { name: student.displayName }).click();
+
+  await clickDialogButton(page, 'Grant coins');
+  await clickDialogButton(page, 'Grant 10 coins');
+  await expect.poll(() => association.getBalance(student.id)).toBe(10);
+  await clickDialogButton(page, "Open the student's page");
+  await expect(page).toHaveURL(new RegExp(student.id));
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a card that was reissued after the roster was cached is void, and its replacement marks', async ({
   association,
   openApp,

@@ -25,7 +25,7 @@ function CameraNotice({ title, message, action }) {
   );
 }
 
-function CameraFrame({ isActive, tone, onBarcodeScanned }) {
+function CameraFrame({ isActive, onBarcodeScanned, ...viewfinderProps }) {
   const { t } = useTranslation();
   const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const height = Math.max(MIN_HEIGHT, Math.min(availableHeight, MAX_HEIGHT));
@@ -62,7 +62,7 @@ function CameraFrame({ isActive, tone, onBarcodeScanned }) {
             onMountError={() => setStatus('failed')}
           />
         ) : null}
-        <Viewfinder size={height * VIEWFINDER_RATIO} tone={tone} />
+        <Viewfinder size={height * VIEWFINDER_RATIO} {...viewfinderProps} />
       </View>
       <View className="absolute bottom-3 end-3">
         <IconButton
@@ -78,9 +78,9 @@ function CameraFrame({ isActive, tone, onBarcodeScanned }) {
 
 /**
  * A framed camera that asks for its permission and calls `onScan(text)` once per QR shown to it.
- * `deniedMessage` says what to do without the camera. `tone` colours the viewfinder.
+ * `deniedMessage` says what to do without the camera. `tone` and `caption` show a result over it.
  */
-export function QrScanner({ onScan, isPaused = false, deniedMessage, tone }) {
+export function QrScanner({ onScan, isPaused = false, deniedMessage, tone, caption }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
@@ -113,6 +113,7 @@ export function QrScanner({ onScan, isPaused = false, deniedMessage, tone }) {
     <CameraFrame
       isActive={isFocused && Boolean(permission)}
       tone={tone}
+      caption={caption}
       onBarcodeScanned={handleBarcode}
     />
   );

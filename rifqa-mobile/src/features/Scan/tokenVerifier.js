@@ -11,5 +11,5 @@ export function verifyQrText(qrText, publicKey) {
 
 /** Builds the curve's lookup table, which the first verification would otherwise wait for. */
 export function prepareVerifier() {
-  ed25519.Point.BASE.multiply(2n);
+  ed25519.Point.BASE.multiplyUnsafe(2n);
 }

@@ -59,10 +59,10 @@ export function UnsentScansScreen() {
     const student = students?.find(({ id }) => id === scan.personId);
     const activity = activities?.find(({ id }) => id === scan.activityId);
     return (
-      <StudentRow
-        student={student ?? createUnlistedStudent(scan)}
-        subtitle={[activity?.title, formatDateTime(scan.scannedAt)].filter(Boolean).join(' · ')}
-      >
+      <StudentRow student={student ?? createUnlistedStudent(scan)} subtitle={activity?.title}>
+        <AppText variant="caption" tone="muted">
+          {formatDateTime(scan.scannedAt)}
+        </AppText>
         {scan.state === 'refused' ? (
           <RefusalDetails scan={scan} />
         ) : (

@@ -151,6 +151,8 @@ function CardScanner() {
       <QrScanner
         onScan={(token) => handleCard({ token })}
         isPaused={Boolean(identity || openPicker)}
+        // The name shows a few frames before the student's sheet has slid in.
+        caption={identity?.student.displayName}
         tone={gateResult ? describeMarkResult(gateResult.refusal).tone : undefined}
       />
       {isGateMode ? (
