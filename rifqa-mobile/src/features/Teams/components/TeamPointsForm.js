@@ -18,6 +18,7 @@ export function TeamPointsForm({ teamId, onDone }) {
     path: '/team-points',
     successMessage: t('teams.pointsAdded'),
     onSuccess: onDone,
+    onUnknown: onDone,
   });
   const form = useSchemaForm({
     schema: teamPointsSchema,
