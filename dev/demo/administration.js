@@ -155,7 +155,7 @@ async function seedCompliance({ admin, getDay }) {
 async function seedSite({ admin }) {
   const logo = await renderTextImage(
     '<span size="44pt" weight="bold" color="#0F766E">الغد</span>',
-    16,
+    32,
   );
   await requireSuccess(admin.api.patch('/association', buildFormData({ ...SITE_PROFILE, logo })));
 }

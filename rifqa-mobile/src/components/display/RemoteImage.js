@@ -25,9 +25,11 @@ export function RemoteImage({
     gcTime: 5 * MINUTE_MS,
     meta: { persist: false, refetchAfterWrite: false },
   });
+  // The server flattens images on white, so a white letterbox continues their background.
+  const backgroundClass = uri && resizeMode === 'contain' ? 'bg-white' : 'bg-primary-soft';
 
   return (
-    <View className={`items-center justify-center overflow-hidden bg-primary-soft ${className}`}>
+    <View className={`items-center justify-center overflow-hidden ${backgroundClass} ${className}`}>
       {uri ? (
         <Image
           accessibilityLabel={label}

@@ -75,7 +75,8 @@ export function ImageField({ currentUrl, ...fieldProps }) {
             <RemoteImage
               url={currentUrl}
               label={fieldProps.label}
-              className="h-24 w-24 rounded-field"
+              resizeMode="contain"
+              className="h-24 w-24 rounded-field border border-border"
             />
           ) : null}
           <View className="flex-row flex-wrap gap-2">

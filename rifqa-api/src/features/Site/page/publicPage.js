@@ -20,7 +20,8 @@ const CONTENT_SECURITY_POLICY = [
 
 function formatDay(day, locale, calendar) {
   const options = { dateStyle: 'long', calendar, numberingSystem: 'latn', timeZone: 'UTC' };
-  return new Date(day).toLocaleDateString(locale, options);
+  // The page's font lacks U+02BB, which ICU writes in English Hijri month names.
+  return new Date(day).toLocaleDateString(locale, options).replaceAll('\u02bb', '');
 }
 
 function renderGovernanceItem(item, slug, strings) {

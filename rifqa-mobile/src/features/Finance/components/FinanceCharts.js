@@ -1,3 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LEDGER_DIRECTIONS, toHalalas } from 'rifqa-core/Finance';
@@ -10,12 +12,20 @@ import { DIRECTION_STYLES } from '../directionStyles';
 
 const CHART_MONTH_COUNT = 6;
 
+/** Returns the totals of the CHART_MONTH_COUNT calendar months that end with the latest one. */
+function selectChartMonths(months) {
+  const latestDate = parseISO(months.at(-1).month);
+  return months.filter(
+    ({ month }) => differenceInCalendarMonths(latestDate, parseISO(month)) < CHART_MONTH_COUNT,
+  );
+}
+
 function MonthChart({ months }) {
   const { t } = useTranslation();
   const { formatDay } = useFormatters();
   // Only bar heights come from these numbers. No amount is computed or shown from them.
-  const rows = months.slice(-CHART_MONTH_COUNT).map(({ month, income, outgoing }) => ({
-    label: formatDay(`${month}-01`, 'M/yy'),
+  const rows = selectChartMonths(months).map(({ month, income, outgoing }) => ({
+    label: formatDay(`${month}-01`, 'MMM'),
     income: Number(income),
     outgoing: Number(outgoing),
   }));

@@ -20,7 +20,7 @@ export function LedgerEntryRow({ entry }) {
   return (
     <ListRow
       title={entry.description}
-      subtitle={`${t(`finance.categories.${entry.category}`)} · ${formatDay(entry.date, 'd MMMM')}`}
+      subtitle={`${t(`finance.categories.${entry.category}`)} · ${formatDay(entry.date, 'd MMM yyyy')}`}
       leading={<IconBadge icon={icon} tone={tone} size={36} />}
       trailing={
         <View>
