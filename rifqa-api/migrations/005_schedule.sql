@@ -13,11 +13,32 @@ CREATE TABLE activities (
   -- Set when the start was planned as an offset from a prayer.
   start_prayer text CHECK (start_prayer IN ('fajr', 'dhuhr', 'asr', 'maghrib', 'isha')),
   start_offset_minutes integer,
+  -- The row as GET /schedule returns it. serialize_activity() maintains it.
+  json_text text NOT NULL,
   PRIMARY KEY (association_id, id),
   CHECK ((start_prayer IS NULL) = (start_offset_minutes IS NULL)),
   FOREIGN KEY (association_id, season_id) REFERENCES seasons
 );
 CREATE INDEX activities_by_start ON activities (association_id, season_id, starts_at, id);
+
+-- Every phone reads the whole schedule often, and it rarely changes, so rows are serialised on write.
+CREATE FUNCTION serialize_activity() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  iso_8601_format constant text := 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+BEGIN
+  SELECT row_to_json(activity) INTO NEW.json_text
+  FROM (
+    SELECT NEW.id, NEW.season_id AS "seasonId", NEW.title, NEW.type, NEW.place,
+           to_char(NEW.starts_at AT TIME ZONE 'UTC', iso_8601_format) AS "startsAt",
+           to_char(NEW.ends_at AT TIME ZONE 'UTC', iso_8601_format) AS "endsAt",
+           NEW.status, NEW.series_id AS "seriesId", NEW.start_prayer AS "startPrayer",
+           NEW.start_offset_minutes AS "startOffsetMinutes"
+  ) activity;
+  RETURN NEW;
+END
+$$;
+CREATE TRIGGER activities_serialize BEFORE INSERT OR UPDATE ON activities
+  FOR EACH ROW EXECUTE FUNCTION serialize_activity();
 
 CREATE TABLE excuses (
   association_id uuid NOT NULL,

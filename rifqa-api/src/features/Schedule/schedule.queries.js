@@ -1,27 +1,16 @@
 const ACTIVITY_COLUMNS = `
   id, season_id, title, type, place, starts_at, ends_at, status, series_id, start_prayer,
   start_offset_minutes`;
-const ISO_8601_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
-/**
- * Returns the season's activities as the JSON text of a page. PostgreSQL serialises it, because
- * parsing and re-serialising every row would dominate the request.
- */
+/** Returns the season's activities as the JSON text of a page. */
 export async function selectScheduleJson(executor, { associationId, seasonId }) {
   const { items } = await executor.queryRow(
-    `SELECT coalesce(json_agg(activity), '[]')::text AS items
-     FROM (
-       SELECT id, season_id AS "seasonId", title, type, place,
-              to_char(starts_at AT TIME ZONE 'UTC', ${ISO_8601_FORMAT}) AS "startsAt",
-              to_char(ends_at AT TIME ZONE 'UTC', ${ISO_8601_FORMAT}) AS "endsAt",
-              status, series_id AS "seriesId", start_prayer AS "startPrayer",
-              start_offset_minutes AS "startOffsetMinutes"
-       FROM activities WHERE (association_id, season_id) = ($1, $2)
-       ORDER BY starts_at, id
-     ) activity`,
+    `SELECT array_to_string(ARRAY(
+       SELECT json_text FROM activities WHERE (association_id, season_id) = ($1, $2)
+       ORDER BY starts_at, id), ',') AS items`,
     [associationId, seasonId],
   );
-  return `{"items":${items},"nextCursor":null}`;
+  return `{"items":[${items}],"nextCursor":null}`;
 }
 
 /**
