@@ -16,7 +16,8 @@ test('the 3D preview loads only with the editor, and a drag turns it', async ({
   expect(await hasLoadedSceneCode(page)).toBe(false);
 
   await clickControl(page, 'Avatar editor');
-  const canvas = page.locator('canvas[data-engine]');
+  await expect(findText(page, 'Drag to turn')).toBeVisible();
+  const canvas = page.locator('canvas');
   const frontView = await canvas.screenshot();
   expect(await hasLoadedSceneCode(page)).toBe(true);
 

@@ -29,13 +29,14 @@ test('a supervisor publishes, edits and withdraws an honour', async ({ associati
 });
 
 test('a post runs no HTML, loads no image and aligns each paragraph by its script', async ({
+  server,
   association,
   openApp,
 }) => {
   const admin = await association.addPerson('admin');
   const paragraphs = [
     '<script>alert(1)</script>',
-    '![Camp map](/favicon.png)',
+    `![Camp map](${server.url}/favicon.png)`,
     '[Run](javascript:alert(1)) [Call us](tel:+966500000000)',
     'مرحبًا بكم',
   ];

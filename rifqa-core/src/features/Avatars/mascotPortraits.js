@@ -27,10 +27,11 @@ const drawFalconPortrait = ({ outfit, accent, skin }) => [
     lightenColor(skin, 0.85),
   ),
   drawMirrored(
-    drawShape('M34 51h7q0 9-5 14-3-6-2-14z', skin),
+    drawLine('M32.5 39.5q6-3 11.5 0', darkenColor(skin), 2),
     drawEllipse(38.5, 47.5, 5.8, 6.6, beak),
   ),
   drawEyes(11.5, 47.5, 4.5),
+  drawCheeks(15, 58),
   drawShape('M50 49q7 1 7.5 7Q55 63 50 68q-5-5-7.5-12 .5-6 7.5-7z', beak),
   drawShape('M45.5 61q4.5-3 9 0L50 69z', darkenColor(metal, 0.6)),
   drawLine('M30 73q20 11 40 0', outfit, 8),

@@ -45,7 +45,7 @@ function MarkdownInput({ label, value, onChange, hasError }) {
             role="button"
             aria-label={t(`markdown.formats.${format.name}`)}
             onPress={() => applyFormat(format)}
-            className="h-11 w-11 items-center justify-center rounded-[14px] active:bg-muted-soft"
+            className="h-11 w-11 items-center justify-center rounded-[14px] border border-border bg-card active:opacity-70"
           >
             {format.icon ? (
               <Icon name={format.icon} tone="muted" size={20} />
@@ -59,6 +59,7 @@ function MarkdownInput({ label, value, onChange, hasError }) {
       </View>
       <Input
         kind="multiline"
+        rows={8}
         label={label}
         value={value}
         hasError={hasError}

@@ -14,7 +14,7 @@ export function PictureOption({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`border-[3px] p-0.5 active:opacity-70 ${isSelected ? 'border-primary' : 'border-transparent'} ${className}`}
+      className={`border-[3px] p-0.5 active:opacity-70 ${isSelected ? 'border-primary' : 'border-background'} ${className}`}
     >
       {children}
     </Pressable>

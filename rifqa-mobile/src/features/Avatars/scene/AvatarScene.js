@@ -14,7 +14,7 @@ import { createTurntable } from './turntable';
 const CAMERA = { position: [0, 0.9, 7.2], fov: 25 };
 const DRAG_THRESHOLD_POINTS = 6;
 
-function RotatingCharacter({ avatar, turntable }) {
+function RotatingCharacter({ avatar, turntable, onFrame }) {
   const groupRef = useRef(null);
   const invalidate = useThree((state) => state.invalidate);
   const character = useMemo(() => buildCharacter(avatar.model), [avatar.model]);
@@ -27,6 +27,7 @@ function RotatingCharacter({ avatar, turntable }) {
   useFrame(({ frameloop }, deltaSeconds) => {
     if (frameloop === 'always') turntable.advanceTime(deltaSeconds);
     groupRef.current.rotation.y = turntable.getAngle();
+    onFrame?.();
   });
 
   return (
@@ -36,12 +37,13 @@ function RotatingCharacter({ avatar, turntable }) {
   );
 }
 
-/** The draggable 3D preview. It renders `fallback` where WebGL is unavailable. */
+/** The draggable 3D preview. It renders `fallback` until its first frame, or without WebGL. */
 export default function AvatarScene({ avatar, fallback }) {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const [hasWebGl] = useState(isWebGlAvailable);
   const [turntable] = useState(createTurntable);
+  const [hasRendered, setHasRendered] = useState(false);
   if (!hasWebGl) return fallback;
 
   const dragGesture = Gesture.Pan()
@@ -58,12 +60,20 @@ export default function AvatarScene({ avatar, fallback }) {
             <hemisphereLight args={['#FFFFFF', '#DDCFCB', 2.3]} />
             <directionalLight position={[-3, 4, 6]} intensity={1.3} color="#FFF6EA" />
             <directionalLight position={[5, 2, -4]} intensity={0.9} color="#DCEBFF" />
-            <RotatingCharacter avatar={avatar} turntable={turntable} />
+            <RotatingCharacter
+              avatar={avatar}
+              turntable={turntable}
+              onFrame={hasRendered ? null : () => setHasRendered(true)}
+            />
           </Canvas>
         </View>
-        <View className="absolute start-3 top-3">
-          <Tag tone="muted" icon="swap-horizontal" label={t('avatars.dragHint')} />
-        </View>
+        {hasRendered ? (
+          <View className="absolute start-3 top-3">
+            <Tag tone="muted" icon="swap-horizontal" label={t('avatars.dragHint')} />
+          </View>
+        ) : (
+          <View className="absolute inset-0 items-center justify-center">{fallback}</View>
+        )}
       </View>
     </GestureDetector>
   );

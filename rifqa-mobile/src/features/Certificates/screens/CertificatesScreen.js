@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { SeasonLoader } from '../../Schedule/components/SeasonLoader';
 import { useCertificateBatches } from '../certificates.hooks';
 import { CertificateArtwork } from '../components/CertificateArtwork';
 
@@ -16,7 +17,7 @@ function BatchRow({ batch, onPress }) {
   return (
     <ListRow
       title={batch.title}
-      subtitle={`${countText} · ${formatDay(getDay(batch.publishedAt), 'd MMMM')}`}
+      subtitle={`${countText} · ${formatDay(getDay(batch.publishedAt), 'd MMM')}`}
       leading={
         <View className="w-20">
           <CertificateArtwork template={batch.template} />
@@ -27,7 +28,7 @@ function BatchRow({ batch, onPress }) {
   );
 }
 
-export function CertificatesScreen({ navigation }) {
+function BatchList({ navigation }) {
   const { t } = useTranslation();
   const batchesQuery = useCertificateBatches();
   const canIssue = usePerson().seasonStatus === 'active';
@@ -57,5 +58,14 @@ export function CertificatesScreen({ navigation }) {
         />
       )}
     />
+  );
+}
+
+export function CertificatesScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <SeasonLoader title={t('certificates.title')}>
+      {() => <BatchList navigation={navigation} />}
+    </SeasonLoader>
   );
 }

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
+import { SeasonLoader } from '../../Schedule/components/SeasonLoader';
 import { PostCard } from '../components/PostCard';
 import { usePosts } from '../news.hooks';
 
@@ -15,7 +16,7 @@ const FILTERS = {
   certificate: { permission: 'student', icon: 'ribbon-outline', type: 'certificate' },
 };
 
-export function NewsScreen({ navigation }) {
+function NewsFeed({ navigation }) {
   const { t } = useTranslation();
   const person = usePerson();
   const [filterName, setFilterName] = useState('all');
@@ -53,5 +54,14 @@ export function NewsScreen({ navigation }) {
         />
       ) : null}
     </ListScreen>
+  );
+}
+
+export function NewsScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <SeasonLoader title={t('news.title')}>
+      {() => <NewsFeed navigation={navigation} />}
+    </SeasonLoader>
   );
 }
