@@ -123,5 +123,5 @@ test('a card revoked through one process is signed out of the other at once', as
 
 test('SIGTERM ends a process with exit code 0', async (t) => {
   t.after(() => secondProcess.start());
-  assert.equal(await secondProcess.kill('SIGTERM'), 0);
+  assert.equal((await secondProcess.kill('SIGTERM')).exitCode, 0);
 });

@@ -1,46 +1,20 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 import { createHttpClient } from '../../../dev/httpClient.js';
-import { DEV_APP_SECRET, startTemporaryServer } from '../../../dev/localServer.js';
+import { startTemporaryServer } from '../../../dev/localServer.js';
+import { startServerProcess } from '../../../dev/serverProcess.js';
 import { startSmtpServer } from './smtpServer.js';
 
-const ENTRY_POINT = fileURLToPath(new URL('../../index.js', import.meta.url));
 const APPLICATION_NAME = 'rifqa-fault-test';
 
-function readListeningUrl(child) {
-  return new Promise((resolve, reject) => {
-    child.once('exit', (code) => reject(new Error(`The API process exited with code ${code}`)));
-    createInterface({ input: child.stdout }).on('line', (line) => {
-      if (line.includes('"Listening"')) resolve(JSON.parse(line).url);
-    });
-  });
-}
-
-/** Runs the production entry point. After `kill()`, `start()` listens on a new port. */
-async function startApiProcess(env) {
-  let child;
-  let exit;
-  let url;
-
-  async function start() {
-    child = spawn(process.execPath, [ENTRY_POINT], { env, stdio: ['ignore', 'pipe', 'inherit'] });
-    exit = once(child, 'exit');
-    url = await readListeningUrl(child);
-  }
-
-  await start();
+/** After `kill()`, `start()` runs a new process on a new port. */
+async function startApiProcess(options) {
+  let serverProcess = await startServerProcess(options);
   return {
-    start,
-    /** Resolves to the exit code, which is null when the signal ended the process. */
-    async kill(signal = 'SIGKILL') {
-      child.kill(signal);
-      const [exitCode] = await exit;
-      return exitCode;
+    async start() {
+      serverProcess = await startServerProcess(options);
     },
+    kill: (signal = 'SIGKILL') => serverProcess.stop(signal),
     /** `session` is a fixture person's `api`, or `{ installId }` for a signed-out installation. */
-    createClient: (session) => createHttpClient(url, session),
+    createClient: (session) => createHttpClient(serverProcess.url, session),
   };
 }
 
@@ -51,16 +25,11 @@ async function startApiProcess(env) {
 export async function startApiCluster() {
   const fixtureServer = await startTemporaryServer();
   const smtpServer = await startSmtpServer();
-  const env = {
-    ...process.env,
-    DATABASE_URL: fixtureServer.settings.databaseUrl,
-    APP_SECRET: DEV_APP_SECRET,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    SMTP_URL: smtpServer.url,
-    PGAPPNAME: APPLICATION_NAME,
+  const options = {
+    databaseUrl: fixtureServer.settings.databaseUrl,
+    env: { SMTP_URL: smtpServer.url, PGAPPNAME: APPLICATION_NAME },
   };
-  const apiProcesses = await Promise.all([startApiProcess(env), startApiProcess(env)]);
+  const apiProcesses = await Promise.all([startApiProcess(options), startApiProcess(options)]);
 
   return {
     fixtureServer,

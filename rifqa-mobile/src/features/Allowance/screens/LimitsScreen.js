@@ -8,7 +8,9 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
+import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { NoSeasonBanner } from '../../Participants/components/NoSeasonBanner';
 import { useSeason } from '../../Seasons/seasons.hooks';
 import { useAllowances } from '../allowance.hooks';
 
@@ -63,6 +65,7 @@ function SupervisorRow({ allowance, onPress }) {
 export function LimitsScreen({ navigation }) {
   const { t } = useTranslation();
   const describeAmounts = useAmountsText();
+  const { seasonStatus } = usePerson();
   const { data: season } = useSeason();
   const allowancesQuery = useAllowances();
 
@@ -88,6 +91,7 @@ export function LimitsScreen({ navigation }) {
         />
       }
     >
+      {seasonStatus === 'active' ? null : <NoSeasonBanner />}
       {season ? (
         <>
           <ListRow
