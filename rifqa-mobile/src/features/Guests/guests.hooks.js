@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useApiList, useApiMutation, useApiQuery } from '../../services/api.hooks';
-
-const DELIVERY_POLL_INTERVAL_MS = 2000;
+import { DELIVERY_POLL_INTERVAL_MS } from '../CardDistribution/cardDistribution.hooks';
 
 const hasQueuedDelivery = (guest) =>
   Object.values(guest?.deliveryStatuses ?? {}).includes('queued');

@@ -9,18 +9,12 @@ import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Sheet } from '../../../components/layout/Sheet';
 import { isolateLtr } from '../../../services/formatters';
+import { DELIVERY_STATUS_TONES } from '../../CardDistribution/deliveryStatuses';
 import { useSendGuestCode } from '../guests.hooks';
 
 const CHANNELS = {
   mail: { fieldName: 'email', icon: 'mail' },
   sms: { fieldName: 'phone', icon: 'chatbubble-ellipses' },
-};
-const STATUS_TONES = {
-  queued: 'info',
-  delayed: 'coin',
-  sent: 'success',
-  rejected: 'danger',
-  failed: 'danger',
 };
 
 function DeliverySheet({ guest, channel, onClose }) {
@@ -68,7 +62,10 @@ export function GuestDeliveryRow({ guest, channel }) {
         leading={<IconBadge icon={icon} />}
         trailing={
           status ? (
-            <Tag tone={STATUS_TONES[status]} label={t(`guests.deliveryStatuses.${status}`)} />
+            <Tag
+              tone={DELIVERY_STATUS_TONES[status]}
+              label={t(`guests.deliveryStatuses.${status}`)}
+            />
           ) : null
         }
         onPress={() => setIsSheetOpen(true)}
