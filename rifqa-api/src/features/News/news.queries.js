@@ -4,8 +4,12 @@ const POST_COLUMNS = `
   post.id, post.seq, post.season_id, post.type, post.title, post.body_md, post.person_id,
   post.published_at, post.by_id AS by,
   person.display_name AS person_name, person.avatar AS person_avatar`;
-const JOIN_PERSON =
-  'LEFT JOIN people person ON (person.association_id, person.id) = ($1, post.person_id)';
+// LIMIT keeps this a primary-key lookup per post. A plain join scans the association's people.
+const JOIN_PERSON = `
+  LEFT JOIN LATERAL (
+    SELECT display_name, avatar FROM people
+    WHERE (association_id, id) = ($1, post.person_id) LIMIT 1
+  ) person ON true`;
 
 /**
  * A member reads the shared posts and their own certificates. Anyone else reads only news that is
