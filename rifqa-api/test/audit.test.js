@@ -87,8 +87,17 @@ test('the filter options are the actions and staff in the log', async () => {
 });
 
 test("another association's entries are never listed", async () => {
+  await createTwoEntries();
+  assert.deepEqual(await listLabels((await createAdmin()).admin), []);
+});
+
+test("filtering by another association's actor answers 404", async () => {
   const { supervisor } = await createTwoEntries();
-  assert.deepEqual(await listLabels((await createAdmin()).admin, { actorId: supervisor.id }), []);
+  const { admin } = await createAdmin();
+  assertRefusal(
+    await admin.api.get(`/audit-entries?actorId=${supervisor.id}`),
+    commonRefusals.NOT_FOUND,
+  );
 });
 
 test('a supervisor cannot read the log', async () => {
