@@ -82,7 +82,14 @@ export function createPool({ databaseUrl, logger, ...options }) {
 }
 
 export function createDatabase({ databaseUrl, logger }) {
-  const pool = createPool({ databaseUrl, logger, max: POOL_SIZE, types });
+  const pool = createPool({
+    databaseUrl,
+    logger,
+    max: POOL_SIZE,
+    types,
+    // Compiling a report's statement takes longer than running it.
+    onConnect: (client) => client.query('SET jit = off'),
+  });
 
   async function attemptTransaction(callback) {
     const client = await pool.connect();

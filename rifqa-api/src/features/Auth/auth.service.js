@@ -1,6 +1,7 @@
 import { commonRefusals, RefusalError } from 'rifqa-core';
 import { authRefusals } from 'rifqa-core/Auth';
-import { loadCaller, signAccessToken } from '../../middleware/authentication.js';
+import { signAccessToken } from '../../middleware/authentication.js';
+import { loadCaller } from '../../middleware/caller.js';
 import { hashCardCode } from '../Participants/cardCodes.js';
 import { describeCounter, guardAttempt } from './attemptLimits.js';
 import * as queries from './auth.queries.js';
