@@ -1,7 +1,9 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { SHADOWS } from '../../constants/theme';
+import { useAccountStore } from '../../services/accountStore';
 import { getDirectionProps } from '../../services/appearance';
 import { AppText } from '../display/AppText';
 import { IconBadge } from '../display/IconBadge';
@@ -10,6 +12,12 @@ import { useTheme } from '../layout/ThemedRoot';
 
 const useDialogStore = create(() => ({ dialog: null }));
 
+function closeDialog(isConfirmed) {
+  const { dialog } = useDialogStore.getState();
+  useDialogStore.setState({ dialog: null });
+  dialog?.resolve(isConfirmed);
+}
+
 /**
  * Asks the user and resolves to true when they confirm. `options` is
  * `{ title, message?, content?, confirmLabel, cancelLabel?, icon?, tone? }`; use tone 'danger'
@@ -17,7 +25,7 @@ const useDialogStore = create(() => ({ dialog: null }));
  */
 export function confirmAction(options) {
   Keyboard.dismiss();
-  useDialogStore.getState().dialog?.resolve(false);
+  closeDialog(false);
   return new Promise((resolve) => {
     useDialogStore.setState({ dialog: { ...options, resolve } });
   });
@@ -27,6 +35,9 @@ export function ConfirmDialogHost() {
   const { t } = useTranslation();
   const { direction } = useTheme();
   const dialog = useDialogStore((state) => state.dialog);
+  const accountId = useAccountStore((state) => state.activeAccountId);
+  // A question must not outlive the account that was asked.
+  useEffect(() => () => closeDialog(false), [accountId]);
   if (!dialog) return null;
   const {
     title,
@@ -37,11 +48,6 @@ export function ConfirmDialogHost() {
     icon = 'help-circle',
     tone = 'primary',
   } = dialog;
-
-  function closeDialog(isConfirmed) {
-    useDialogStore.setState({ dialog: null });
-    dialog.resolve(isConfirmed);
-  }
 
   return (
     <Modal

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/feedback/Banner';
@@ -5,6 +6,7 @@ import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { Button } from '../../../components/forms/Button';
 import { DeleteButton } from '../../../components/forms/DeleteButton';
 import { setViewedSeason, usePerson } from '../../../services/accountStore';
+import { useOverview } from '../../Overview/overview.hooks';
 import { useDeleteSeason, useSeasonTransition } from '../seasons.hooks';
 import { CarryOverSheet } from './CarryOverSheet';
 
@@ -90,5 +92,22 @@ export function CarryOverButton({ seasons }) {
         <CarryOverSheet closedSeasons={closedSeasons} onClose={() => setIsOpen(false)} />
       ) : null}
     </>
+  );
+}
+
+/** An expense that is undecided when its season closes never reaches the ledger. */
+export function UndecidedExpensesNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const expenseCount = useOverview().data?.submittedExpenseCount;
+  if (!expenseCount) return null;
+  return (
+    <Banner tone="coin" icon="receipt" message={t('seasons.undecidedExpenses')}>
+      <Button
+        isCompact
+        label={t('overview.waiting.expenses')}
+        onPress={() => navigation.navigate('Expenses')}
+      />
+    </Banner>
   );
 }

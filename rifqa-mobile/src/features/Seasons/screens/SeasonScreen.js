@@ -16,6 +16,7 @@ import {
   ClosedNotice,
   DraftActions,
   TransitionButton,
+  UndecidedExpensesNotice,
 } from '../components/SeasonActions';
 import { SeasonStatusTag } from '../components/SeasonStatusTag';
 import { useSeasons } from '../seasons.hooks';
@@ -75,6 +76,7 @@ export function SeasonScreen({ navigation, route }) {
             <>
               <CarryOverButton seasons={seasonsQuery.data.items} />
               <PrayerTimesCard location={season} />
+              <UndecidedExpensesNotice />
               <TransitionButton season={season} transition="close" />
             </>
           ) : null}
