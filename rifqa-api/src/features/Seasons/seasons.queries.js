@@ -108,3 +108,17 @@ export async function selectMemberIds(executor, { associationId, seasonId }) {
   );
   return rows.map((row) => row.personId);
 }
+
+/** Purchases and cancellations lock these rows before wallets, so closing must do the same. */
+export async function lockOrdersAndItems(transaction, { associationId, seasonId }) {
+  await transaction.execute(
+    `SELECT FROM orders WHERE (association_id, season_id, status) = ($1, $2, 'pending')
+     ORDER BY id FOR NO KEY UPDATE`,
+    [associationId, seasonId],
+  );
+  await transaction.execute(
+    `SELECT FROM store_items WHERE (association_id, season_id) = ($1, $2)
+     ORDER BY id FOR NO KEY UPDATE`,
+    [associationId, seasonId],
+  );
+}

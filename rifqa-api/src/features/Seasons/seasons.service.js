@@ -107,6 +107,7 @@ export function closeSeason(context) {
   return runSeasonChange(context, 'season.closed', async (transaction) => {
     const season = requireFound(await queries.lockSeason(transaction, context));
     if (season.status !== 'active') throw new RefusalError(seasonsRefusals.SEASON_NOT_ACTIVE);
+    await queries.lockOrdersAndItems(transaction, context);
     // With every wallet locked, no order can commit between the refunds and the status change.
     await lockWallets(transaction, context, await queries.selectMemberIds(transaction, context));
     await cancelPendingOrders(transaction, context, {});
