@@ -51,6 +51,7 @@ const PROBLEM_CODES = {
   ',student,': 'required',
   '???? ??????,,': 'damagedText',
   '12345,,': 'notName',
+  '```,,': 'notName',
   'Anas,coach,': 'notRole',
   'Anas,admin,': 'adminNotImportable',
   'Anas,,9.66551E+11': 'roundedNumber',

@@ -9,8 +9,8 @@ import { isPlaceholder, isTotalLabel, matchRole } from './rosterVocabulary.js';
 
 // Excel writes "?" for each letter that the chosen encoding lacks, and "#REF!" for a broken formula.
 const DAMAGED_TEXT_PATTERN = /[\ufffd\p{Cc}]|\?\?|^#(N\/A|[A-Z/0]+[!?])$/u;
-// A number, a date, an email, or a name with its phone after an unrecognised separator.
-const NOT_NAME_PATTERN = /^[\p{N}\p{P}\s+]+$|\S@\S+\.\S|[;|]\s*\+?\p{N}{5}/u;
+// Text without letters, an email, or a name with its phone after an unrecognised separator.
+const NOT_NAME_PATTERN = /^[^\p{L}=]+$|\S@\S+\.\S|[;|]\s*\+?\p{N}{5}/u;
 const ROUNDED_NUMBER_PATTERN = /^\d([.,]\d+)?E\+?\d+$/i;
 
 const intactText = z

@@ -49,6 +49,14 @@ function describeHolder({ role, teamName }, t) {
   return role === 'student' ? teamName : `${t(`roles.${role}`)} · ${teamName}`;
 }
 
+async function renderScanPanel({ qrToken, cardNumber }) {
+  return html`<div>
+    <div class="qr">${trustHtml(await renderQr(qrToken, QR_OPTIONS))}</div>
+    <div class="code" dir="ltr">${formatCode(cardNumber)}</div>
+  </div>`;
+}
+
+/** Only students are scanned, so a supervisor's card is a name badge. */
 async function renderCard(holder, { t, associationName, seasonName }) {
   return html`<article class="card" style="--team-color: ${holder.teamColor ?? BRAND_COLORS.gold}">
     ${renderHeader(associationName, seasonName, INVERTED_MARK_COLORS)}
@@ -58,10 +66,7 @@ async function renderCard(holder, { t, associationName, seasonName }) {
         ${renderName(holder)}
         <div class="team line" dir="auto">${describeHolder(holder, t)}</div>
       </div>
-      <div>
-        <div class="qr">${trustHtml(await renderQr(holder.qrToken, QR_OPTIONS))}</div>
-        <div class="code" dir="ltr">${formatCode(holder.cardNumber)}</div>
-      </div>
+      ${holder.role === 'student' && (await renderScanPanel(holder))}
     </main>
     <footer></footer>
   </article>`;
