@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
+import { SeasonGuard } from './components/SeasonGuard';
 import { RoleTabs } from './RoleTabs';
 import { listPermittedScreens } from './screenAccess';
 
@@ -14,12 +15,13 @@ export function RoleStack({ person }) {
       screenOptions={{ headerShown: false }}
     >
       {person ? <Stack.Screen name="Tabs" component={RoleTabs} /> : null}
-      {listPermittedScreens(person).map(({ name, titleKey, getComponent }) => (
+      {listPermittedScreens(person).map((screen) => (
         <Stack.Screen
-          key={name}
-          name={name}
-          getComponent={getComponent}
-          options={{ title: t(titleKey) }}
+          key={screen.name}
+          name={screen.name}
+          getComponent={screen.getComponent}
+          options={{ title: t(screen.titleKey) }}
+          layout={({ children }) => <SeasonGuard screen={screen}>{children}</SeasonGuard>}
         />
       ))}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import { IsTabContext } from '../components/layout/ScreenFrame';
 import { usePerson } from '../services/accountStore';
 import { LockedTabScreen } from './components/LockedTabScreen';
 import { PillTabBar } from './components/PillTabBar';
+import { SeasonGuard } from './components/SeasonGuard';
 import { TabScene } from './components/TabScene';
 import { listTabScreens } from './tabScreens';
 
@@ -33,7 +34,7 @@ export function RoleTabs() {
             layout={({ children }) => (
               <TabScene>
                 {hasPermission(person, screen.permission) ? (
-                  children
+                  <SeasonGuard screen={screen}>{children}</SeasonGuard>
                 ) : (
                   <LockedTabScreen title={t(screen.titleKey)} />
                 )}

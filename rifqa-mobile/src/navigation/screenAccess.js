@@ -4,8 +4,10 @@ import { ROLE_LAYOUTS } from './roleLayouts';
 
 const FEATURE_SCREENS = FEATURES.flatMap((feature) => feature.screens);
 
-export function findScreens(screenNames) {
-  return screenNames.flatMap((name) => FEATURE_SCREENS.filter((screen) => screen.name === name));
+export function getScreen(screenName) {
+  const screen = FEATURE_SCREENS.find(({ name }) => name === screenName);
+  if (!screen) throw new Error(`No feature declares a screen named "${screenName}".`);
+  return screen;
 }
 
 /** Returns the screens that `person` (null when signed out) can open. */
@@ -21,6 +23,9 @@ export function listMenuSections(person) {
   const isListed = (screen) =>
     hasPermission(person, screen.permission) && !tabNames.includes(screen.name);
   return menuSections
-    .map((section) => ({ ...section, screens: findScreens(section.screenNames).filter(isListed) }))
+    .map((section) => ({
+      ...section,
+      screens: section.screenNames.map(getScreen).filter(isListed),
+    }))
     .filter((section) => section.screens.length > 0);
 }

@@ -1,6 +1,6 @@
 import { MoreScreen } from './components/MoreScreen';
 import { ROLE_LAYOUTS } from './roleLayouts';
-import { findScreens } from './screenAccess';
+import { getScreen } from './screenAccess';
 
 const MORE_SCREEN = {
   name: 'More',
@@ -12,7 +12,7 @@ const MORE_SCREEN = {
 };
 
 export function listTabScreens(role) {
-  return ROLE_LAYOUTS[role].tabNames.flatMap((name) =>
-    name === MORE_SCREEN.name ? MORE_SCREEN : findScreens([name]),
+  return ROLE_LAYOUTS[role].tabNames.map((name) =>
+    name === MORE_SCREEN.name ? MORE_SCREEN : getScreen(name),
   );
 }

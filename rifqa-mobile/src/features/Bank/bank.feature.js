@@ -9,6 +9,7 @@ export const bankFeature = {
       titleKey: 'bank.title',
       icon: 'wallet',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/BankScreen').BankScreen,
     },
     {
@@ -16,6 +17,7 @@ export const bankFeature = {
       path: 'bank/transfer',
       titleKey: 'bank.transfer.title',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/TransferScreen').TransferScreen,
     },
     {
@@ -23,6 +25,7 @@ export const bankFeature = {
       path: 'bank/receive',
       titleKey: 'bank.receive.title',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/ReceiveScreen').ReceiveScreen,
     },
     {
@@ -31,6 +34,7 @@ export const bankFeature = {
       titleKey: 'bank.history.title',
       icon: 'receipt',
       permission: 'staff',
+      needsSeason: true,
       getComponent: () => require('./screens/CoinHistoryScreen').CoinHistoryScreen,
     },
     {
@@ -39,6 +43,7 @@ export const bankFeature = {
       titleKey: 'bank.supply.title',
       icon: 'stats-chart',
       permission: 'manageFinance',
+      needsSeason: true,
       getComponent: () => require('./screens/CoinSupplyScreen').CoinSupplyScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const certificatesFeature = {
       titleKey: 'certificates.title',
       icon: 'ribbon',
       permission: 'issueCertificates',
+      needsSeason: true,
       getComponent: () => require('./screens/CertificatesScreen').CertificatesScreen,
     },
     {
@@ -13,6 +14,7 @@ export const certificatesFeature = {
       path: 'certificates/edit/:batchId?',
       titleKey: 'certificates.title',
       permission: 'issueCertificates',
+      needsSeason: true,
       getComponent: () => require('./screens/CertificateFormScreen').CertificateFormScreen,
     },
     {
@@ -20,6 +22,7 @@ export const certificatesFeature = {
       path: 'certificates/batches/:batchId',
       titleKey: 'certificates.title',
       permission: 'issueCertificates',
+      needsSeason: true,
       getComponent: () => require('./screens/CertificateBatchScreen').CertificateBatchScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const counterFeature = {
       titleKey: 'counter.title',
       icon: 'storefront',
       permission: 'sellAtCounter',
+      needsSeason: true,
       getComponent: () => require('./screens/CounterScreen').CounterScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const followUpFeature = {
       titleKey: 'followUp.title',
       icon: 'heart',
       permission: 'followUpStudents',
+      needsSeason: true,
       getComponent: () => require('./screens/FollowUpsScreen').FollowUpsScreen,
     },
     {
@@ -13,6 +14,7 @@ export const followUpFeature = {
       path: 'students/:personId',
       titleKey: 'studentProfile.title',
       permission: 'followUpStudents',
+      needsSeason: true,
       getComponent: () => require('./screens/StudentProfileScreen').StudentProfileScreen,
     },
     {
@@ -20,6 +22,7 @@ export const followUpFeature = {
       path: 'students/:personId/note/:followUpId?',
       titleKey: 'followUp.title',
       permission: 'followUpStudents',
+      needsSeason: true,
       getComponent: () => require('./screens/FollowUpFormScreen').FollowUpFormScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const guestsFeature = {
       titleKey: 'guests.title',
       icon: 'ticket',
       permission: 'inviteGuests',
+      needsSeason: true,
       getComponent: () => require('./screens/GuestCodesScreen').GuestCodesScreen,
     },
     {
@@ -13,6 +14,7 @@ export const guestsFeature = {
       path: 'guest-codes/new',
       titleKey: 'guests.add',
       permission: 'inviteGuests',
+      needsSeason: true,
       getComponent: () => require('./screens/GuestCodeFormScreen').GuestCodeFormScreen,
     },
     {
@@ -20,6 +22,7 @@ export const guestsFeature = {
       path: 'guest-codes/:guestId',
       titleKey: 'guests.code',
       permission: 'inviteGuests',
+      needsSeason: true,
       getComponent: () => require('./screens/GuestCodeScreen').GuestCodeScreen,
     },
   ],

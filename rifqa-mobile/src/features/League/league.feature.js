@@ -6,6 +6,7 @@ export const leagueFeature = {
       titleKey: 'league.title',
       icon: 'football',
       permission: 'member',
+      needsSeason: true,
       getComponent: () => require('./screens/LeagueScreen').LeagueScreen,
     },
     {
@@ -13,6 +14,7 @@ export const leagueFeature = {
       path: 'league/result/:matchId?',
       titleKey: 'league.title',
       permission: 'manageLeague',
+      needsSeason: true,
       getComponent: () => require('./screens/MatchFormScreen').MatchFormScreen,
     },
   ],

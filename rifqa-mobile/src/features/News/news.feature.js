@@ -7,6 +7,7 @@ export const newsFeature = {
       tabTitleKey: 'news.tabTitle',
       icon: 'newspaper',
       permission: 'signedIn',
+      needsSeason: true,
       getComponent: () => require('./screens/NewsScreen').NewsScreen,
     },
     {
@@ -14,6 +15,7 @@ export const newsFeature = {
       path: 'news/edit/:postId?',
       titleKey: 'news.title',
       permission: 'publishNews',
+      needsSeason: true,
       getComponent: () => require('./screens/PostFormScreen').PostFormScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const storeFeature = {
       titleKey: 'store.title',
       icon: 'bag-handle',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/StoreScreen').StoreScreen,
     },
     {
@@ -13,6 +14,7 @@ export const storeFeature = {
       path: 'store/items/:itemId',
       titleKey: 'store.item',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/StoreItemScreen').StoreItemScreen,
     },
     {
@@ -21,6 +23,7 @@ export const storeFeature = {
       titleKey: 'orders.ownTitle',
       icon: 'receipt',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/MyOrdersScreen').MyOrdersScreen,
     },
     {
@@ -29,6 +32,7 @@ export const storeFeature = {
       titleKey: 'orders.title',
       icon: 'bag-check',
       permission: 'sellAtCounter',
+      needsSeason: true,
       getComponent: () => require('./screens/OrdersScreen').OrdersScreen,
     },
     {
@@ -36,6 +40,7 @@ export const storeFeature = {
       path: 'orders/:orderId',
       titleKey: 'orders.order',
       permission: 'member',
+      needsSeason: true,
       getComponent: () => require('./screens/OrderScreen').OrderScreen,
     },
     {
@@ -44,6 +49,7 @@ export const storeFeature = {
       titleKey: 'storeAdmin.title',
       icon: 'pricetags',
       permission: 'manageStore',
+      needsSeason: true,
       getComponent: () => require('./screens/StoreAdminScreen').StoreAdminScreen,
     },
     {
@@ -51,6 +57,7 @@ export const storeFeature = {
       path: 'store-admin/edit/:itemId?',
       titleKey: 'storeAdmin.title',
       permission: 'manageStore',
+      needsSeason: true,
       getComponent: () => require('./screens/StoreItemFormScreen').StoreItemFormScreen,
     },
   ],

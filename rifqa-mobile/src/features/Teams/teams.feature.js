@@ -6,6 +6,7 @@ export const teamsFeature = {
       titleKey: 'teams.ranking',
       icon: 'trophy',
       permission: 'member',
+      needsSeason: true,
       getComponent: () => require('./screens/RankingScreen').RankingScreen,
     },
     {
@@ -14,6 +15,7 @@ export const teamsFeature = {
       titleKey: 'teams.title',
       icon: 'flag',
       permission: 'manageTeams',
+      needsSeason: true,
       getComponent: () => require('./screens/TeamsScreen').TeamsScreen,
     },
     {
@@ -21,6 +23,7 @@ export const teamsFeature = {
       path: 'teams/edit/:teamId?',
       titleKey: 'teams.title',
       permission: 'manageTeams',
+      needsSeason: true,
       getComponent: () => require('./screens/TeamFormScreen').TeamFormScreen,
     },
   ],

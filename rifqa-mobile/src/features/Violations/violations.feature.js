@@ -6,6 +6,7 @@ export const violationsFeature = {
       titleKey: 'violations.title',
       icon: 'warning',
       permission: 'staff',
+      needsSeason: true,
       getComponent: () => require('./screens/ViolationsScreen').ViolationsScreen,
     },
     {
@@ -14,6 +15,7 @@ export const violationsFeature = {
       titleKey: 'violations.ownTitle',
       icon: 'warning',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/MyViolationsScreen').MyViolationsScreen,
     },
     {
@@ -22,6 +24,7 @@ export const violationsFeature = {
       titleKey: 'violationTypes.title',
       icon: 'hand-left',
       permission: 'manageLimits',
+      needsSeason: true,
       getComponent: () => require('./screens/ViolationTypesScreen').ViolationTypesScreen,
     },
     {
@@ -29,6 +32,7 @@ export const violationsFeature = {
       path: 'violation-types/edit/:violationTypeId?',
       titleKey: 'violationTypes.title',
       permission: 'manageLimits',
+      needsSeason: true,
       getComponent: () => require('./screens/ViolationTypeFormScreen').ViolationTypeFormScreen,
     },
   ],
