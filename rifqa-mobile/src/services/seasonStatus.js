@@ -1,0 +1,13 @@
+import { useAccountStore, usePermission, usePerson } from './accountStore';
+
+/** Returns false with no season, in a closed season, and while an admin reads another season. */
+export function useIsSeasonWritable() {
+  const isCurrentSeason = useAccountStore((state) => state.viewedSeason === null);
+  return usePerson()?.seasonStatus === 'active' && isCurrentSeason;
+}
+
+/** Like usePermission, for an action that changes the season's records. */
+export function useWritePermission(permission) {
+  const isSeasonWritable = useIsSeasonWritable();
+  return usePermission(permission) && isSeasonWritable;
+}
