@@ -39,6 +39,7 @@ function SheetHandle() {
 export function Sheet({ title, onClose, children }) {
   const { t } = useTranslation();
   const modalRef = useRef(null);
+  const presentedModalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomMargin();
   // The sheet renders in a portal, outside its screen's navigation context.
@@ -47,14 +48,21 @@ export function Sheet({ title, onClose, children }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    presentedModalRef.current = modalRef.current;
     modalRef.current.present();
   }, []);
+
+  // The library still opens a sheet that unmounted before its animation began.
+  function dismissIfUnmounted(snapIndex) {
+    if (snapIndex >= 0 && !modalRef.current) presentedModalRef.current.dismiss();
+  }
 
   return (
     <BottomSheetModal
       ref={modalRef}
       // The library also reports a dismissal after unmount, when another sheet may be open.
       onDismiss={() => modalRef.current && onClose()}
+      onChange={dismissIfUnmounted}
       stackBehavior="push"
       topInset={insets.top + TOP_MARGIN}
       animationConfigs={ANIMATION_CONFIG}
