@@ -38,6 +38,11 @@ export async function addAccount({ person, ...tokens }) {
   switchAccount(person.id);
 }
 
+/** A child may hold the phone, so an inactive staff account opens only through a new sign-in. */
+export function isLockedWhenInactive({ role }) {
+  return role === 'admin' || role === 'supervisor';
+}
+
 export function switchAccount(accountId) {
   useAccountStore.setState({ activeAccountId: accountId, viewedSeason: null });
 }
@@ -53,7 +58,8 @@ export async function removeAccount(accountId) {
   useAccountStore.setState((state) => {
     const { [accountId]: _removed, ...accounts } = state.accounts;
     if (state.activeAccountId !== accountId) return { accounts };
-    return { accounts, activeAccountId: Object.keys(accounts)[0] ?? null, viewedSeason: null };
+    const nextAccount = Object.values(accounts).find((account) => !isLockedWhenInactive(account));
+    return { accounts, activeAccountId: nextAccount?.id ?? null, viewedSeason: null };
   });
   await Promise.all([deleteTokens(accountId), deleteQueryCache(accountId)]);
 }
