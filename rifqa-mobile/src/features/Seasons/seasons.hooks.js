@@ -8,11 +8,6 @@ export function useSeason() {
   return useApiQuery('/season', { enabled: usePerson().seasonId !== null });
 }
 
-/** Returns false when the season's records cannot be changed: it is closed, or there is none. */
-export function useIsSeasonActive() {
-  return usePerson().seasonStatus === 'active';
-}
-
 export function useSeasons() {
   return useApiQuery('/seasons');
 }
