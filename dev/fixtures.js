@@ -35,6 +35,16 @@ class AssociationFixture {
     this.id = row.id;
     this.slug = row.slug;
     this.season = null;
+    this.cardNumbers = new Set();
+  }
+
+  generateUniqueCard(cardCode) {
+    let card;
+    do {
+      card = generateCard(this.server.keys, cardCode);
+    } while (this.cardNumbers.has(card.cardNumber));
+    this.cardNumbers.add(card.cardNumber);
+    return card;
   }
 
   insert(table, values) {
@@ -166,7 +176,7 @@ class AssociationFixture {
       ...columns
     } = options;
     const { cardCode: plainCode, ...cardColumns } =
-      role === 'admin' ? {} : generateCard(this.server.keys, cardCode);
+      role === 'admin' ? {} : this.generateUniqueCard(cardCode);
     const person = await this.insert('people', {
       role,
       displayName,
