@@ -54,7 +54,7 @@ export function runIdempotentTransaction(context, callback) {
   return database
     .runTransaction(async (transaction) => {
       const result = await callback(transaction);
-      await transaction.execute(
+      transaction.deferStatement(
         `INSERT INTO idempotency_keys
            (association_id, person_id, key, request_hash, response, created_at)
          VALUES ($1, $2, $3, $4, $5, $6)`,

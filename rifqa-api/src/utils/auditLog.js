@@ -1,3 +1,5 @@
+import { requireFound } from './requireFound.js';
+
 /**
  * Writes an audit entry in the transaction of the change it describes.
  * `action` is `<record>.<pastTenseVerb>`; the app translates it as `auditActions.<action>`.
@@ -12,4 +14,16 @@ export async function recordAudit(transaction, { associationId, caller, now }, e
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
     [associationId, caller?.id, action, targetId, personId, JSON.stringify(details), now],
   );
+}
+
+/**
+ * Runs `writeRecord(transaction)`, which returns the record or null for NOT_FOUND, and commits it
+ * with the audit entry `buildEntry(record)`. Returns the record.
+ */
+export function runAuditedChange(context, writeRecord, buildEntry) {
+  return context.database.runTransaction(async (transaction) => {
+    const record = requireFound(await writeRecord(transaction));
+    await recordAudit(transaction, context, buildEntry(record));
+    return record;
+  });
 }

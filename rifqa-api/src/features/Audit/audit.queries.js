@@ -1,5 +1,5 @@
 import { DEFAULT_TIMEZONE, normalizeSearchText } from 'rifqa-core';
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const SELECT_AUDIT_ENTRIES = `
   SELECT entry.seq, entry.action, entry.target_id, entry.details, entry.created_at,
@@ -9,7 +9,7 @@ const SELECT_AUDIT_ENTRIES = `
   LEFT JOIN people actor ON (actor.association_id, actor.id) = ($1, entry.actor_id)
   LEFT JOIN people person ON (person.association_id, person.id) = ($1, entry.person_id)
   WHERE entry.association_id = $1
-    AND ($2::bigint IS NULL OR entry.seq < $2)
+    AND entry.seq < $2
     AND ($3::text IS NULL OR entry.action = $3)
     AND ($4::uuid IS NULL OR entry.actor_id = $4)
     AND ($5::date IS NULL OR (entry.created_at AT TIME ZONE $7)::date >= $5)
@@ -25,7 +25,7 @@ export function selectAuditEntries(executor, { associationId, season }, filters)
   const { cursor, action, actorId, fromDay, toDay, search } = filters;
   return executor.queryRows(SELECT_AUDIT_ENTRIES, [
     associationId,
-    cursor,
+    getSeqBound(cursor),
     action,
     actorId,
     fromDay,

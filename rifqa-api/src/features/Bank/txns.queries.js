@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const NEWEST_PAGE = `ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}`;
 
@@ -29,7 +29,7 @@ const SELECT_WALLET_PAGE = `
 /** Returns the rows for `toPage`, newest first. `personId` limits them to one wallet. */
 export function selectTxns(executor, { associationId, seasonId }, filters) {
   const { cursor, kind, byId, personId } = filters;
-  const values = [associationId, seasonId, cursor ?? Number.MAX_SAFE_INTEGER, kind, byId];
+  const values = [associationId, seasonId, getSeqBound(cursor), kind, byId];
   return personId
     ? executor.queryRows(SELECT_WALLET_PAGE, [...values, personId])
     : executor.queryRows(SELECT_SEASON_PAGE, values);
@@ -42,11 +42,4 @@ export async function lockTxn(transaction, { associationId, seasonId }, txnId) {
   await transaction.execute(`SELECT FROM ${source} FOR NO KEY UPDATE`, values);
   // A second statement takes a new snapshot, which holds a refund that committed during the wait.
   return transaction.queryRow(`SELECT ${TXN_COLUMNS} FROM ${source}`, values);
-}
-
-export function selectPersonId(executor, { associationId }, personId) {
-  return executor.queryRow('SELECT id FROM people WHERE (association_id, id) = ($1, $2)', [
-    associationId,
-    personId,
-  ]);
 }

@@ -1,7 +1,6 @@
 import { hasUpcomingSalary } from 'rifqa-core/Bank';
 import { toPage } from '../../utils/pagination.js';
-import { requireFound } from '../../utils/requireFound.js';
-import { selectPersonId, selectTxns } from './txns.queries.js';
+import { selectTxns } from './txns.queries.js';
 
 export function getWallet({ caller, season, seasonId }) {
   return {
@@ -21,7 +20,6 @@ export async function listOwnTxns(context, { cursor }) {
 
 export async function listSeasonTxns(context, { isByCaller, ...filters }) {
   const { database, caller } = context;
-  if (filters.personId) requireFound(await selectPersonId(database, context, filters.personId));
   const byId = isByCaller ? caller.id : null;
   return toPage(await selectTxns(database, context, { ...filters, byId }));
 }

@@ -6,13 +6,13 @@ import { requireFound } from '../../utils/requireFound.js';
 import { signPrintedToken } from '../Card/qrToken.js';
 import { assertActiveCard } from '../Participants/access.service.js';
 import { decryptCardCode } from '../Participants/cardCodes.js';
-import { assertSeasonTeam } from '../Participants/directory.service.js';
 import { changePerson } from '../Participants/managedPerson.js';
+import { assertSeasonTeams } from '../Teams/teams.service.js';
 import * as queries from './cardDistribution.queries.js';
 import { enqueueCodeDelivery } from './codeDelivery.js';
 
 async function assertAudience(context, { teamId, personIds }) {
-  await assertSeasonTeam(context.database, context, teamId);
+  if (teamId) await assertSeasonTeams(context.database, context, [teamId]);
   if (!personIds) return;
   const memberCount = await queries.countSeasonMembers(context.database, context, personIds);
   requireFound(memberCount === new Set(personIds).size);

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 // The posts of a batch share their wording, so they form one group. An emptied batch has no row.
 const SELECT_BATCHES = `
@@ -20,7 +20,7 @@ const FROM_SEASON_STUDENTS = `
 export function selectBatches(executor, { associationId, seasonId }, cursor) {
   return executor.queryRows(
     `${SELECT_BATCHES} AND batch.seq < $3 ORDER BY batch.seq DESC LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, cursor ?? Number.MAX_SAFE_INTEGER],
+    [associationId, seasonId, getSeqBound(cursor)],
   );
 }
 
@@ -48,14 +48,6 @@ export async function countSeasonStudents(executor, { associationId, seasonId },
   const { count } = await executor.queryRow(
     `SELECT count(*) ${FROM_SEASON_STUDENTS} AND membership.person_id = ANY($3)`,
     [associationId, seasonId, personIds],
-  );
-  return count;
-}
-
-export async function countSeasonTeams(executor, { associationId, seasonId }, teamIds) {
-  const { count } = await executor.queryRow(
-    'SELECT count(*) FROM teams WHERE (association_id, season_id) = ($1, $2) AND id = ANY($3)',
-    [associationId, seasonId, teamIds],
   );
   return count;
 }

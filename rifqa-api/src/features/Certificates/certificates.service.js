@@ -3,17 +3,13 @@ import { certificatesRefusals } from 'rifqa-core/Certificates';
 import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
+import { assertSeasonTeams } from '../Teams/teams.service.js';
 import * as queries from './certificates.queries.js';
 
 /** Throws NOT_FOUND unless every id in `personIds` is a student of the caller's season. */
 export async function assertSeasonStudents(executor, context, personIds) {
   const studentCount = await queries.countSeasonStudents(executor, context, personIds);
   requireFound(studentCount === new Set(personIds).size);
-}
-
-async function assertSeasonTeams(executor, context, teamIds) {
-  const teamCount = await queries.countSeasonTeams(executor, context, teamIds);
-  requireFound(teamCount === new Set(teamIds).size);
 }
 
 export async function readBatch(executor, context, batchId) {

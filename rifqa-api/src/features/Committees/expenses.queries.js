@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 /** An expense is over budget when it and the unrejected expenses before it exceed the budget. */
 const SELECT_EXPENSES = `
@@ -24,10 +24,10 @@ export function selectExpenses(executor, { associationId, seasonId }, filter) {
     `${SELECT_EXPENSES}
        AND ($3::uuid IS NULL OR committee.id = $3)
        AND ($4::text IS NULL OR expense.status = $4)
-       AND ($5::bigint IS NULL OR expense.seq < $5)
+       AND expense.seq < $5
      ORDER BY expense.seq DESC
-     LIMIT $6`,
-    [associationId, seasonId, filter.committeeId, filter.status, filter.cursor, PAGE_SIZE + 1],
+     LIMIT ${PAGE_SIZE + 1}`,
+    [associationId, seasonId, filter.committeeId, filter.status, getSeqBound(filter.cursor)],
   );
 }
 

@@ -6,7 +6,6 @@ import { toPage } from '../../utils/pagination.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { deleteFile, insertFile, loadFileResponse, prepareImage } from '../Files/files.service.js';
 import { insertLedgerEntry } from '../Finance/finance.queries.js';
-import { selectCommittee } from './committees.queries.js';
 import * as queries from './expenses.queries.js';
 
 const DECISION_AUDIT_ENTRIES = {
@@ -33,10 +32,7 @@ function auditExpense(transaction, context, expense, { action }) {
 export async function listExpenses(context, filter) {
   const { database, caller } = context;
   const committeeId = getReadableCommitteeId(caller) ?? filter.committeeId;
-  if (filter.committeeId) {
-    requireFound(filter.committeeId === committeeId);
-    requireFound(await selectCommittee(database, context, committeeId));
-  }
+  if (filter.committeeId) requireFound(filter.committeeId === committeeId);
   return toPage(await queries.selectExpenses(database, context, { ...filter, committeeId }));
 }
 

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 export function selectPrizes(executor, { associationId, seasonId }, { cursor }) {
   return executor.queryRows(
@@ -10,10 +10,10 @@ export function selectPrizes(executor, { associationId, seasonId }, { cursor }) 
      JOIN people winner ON (winner.association_id, winner.id) = ($1, prize.to_id)
      LEFT JOIN coin_txns refund ON (refund.association_id, refund.refund_of_id) = ($1, prize.id)
      WHERE (prize.association_id, prize.season_id, prize.kind) = ($1, $2, 'grant')
-       AND prize.committee_id IS NOT NULL AND ($3::bigint IS NULL OR prize.seq < $3)
+       AND prize.committee_id IS NOT NULL AND prize.seq < $3
      ORDER BY prize.seq DESC
-     LIMIT $4`,
-    [associationId, seasonId, cursor, PAGE_SIZE + 1],
+     LIMIT ${PAGE_SIZE + 1}`,
+    [associationId, seasonId, getSeqBound(cursor)],
   );
 }
 

@@ -1,18 +1,12 @@
-import { recordAudit } from '../../utils/auditLog.js';
-import { requireFound } from '../../utils/requireFound.js';
+import { runAuditedChange } from '../../utils/auditLog.js';
 import * as queries from './compliance.queries.js';
 
-/** Runs `writeItem(transaction)`, which returns the item or null, and audits it as `action`. */
 function changeItem(context, action, writeItem) {
-  return context.database.runTransaction(async (transaction) => {
-    const item = requireFound(await writeItem(transaction));
-    await recordAudit(transaction, context, {
-      action,
-      targetId: item.id,
-      details: { label: item.title, dueDate: item.dueDate, done: item.done },
-    });
-    return item;
-  });
+  return runAuditedChange(context, writeItem, (item) => ({
+    action,
+    targetId: item.id,
+    details: { label: item.title, dueDate: item.dueDate, done: item.done },
+  }));
 }
 
 export function createComplianceItem(context, item) {

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const MAX_PENDING_ROWS = 200;
 
@@ -26,9 +26,9 @@ export function lockExcuse(transaction, { associationId, seasonId }, excuseId) {
 
 export function selectOwnExcuses(executor, { associationId, seasonId, caller }, { cursor }) {
   return executor.queryRows(
-    `${SELECT_EXCUSES} AND excuse.person_id = $3 AND ($4::bigint IS NULL OR excuse.seq < $4)
+    `${SELECT_EXCUSES} AND excuse.person_id = $3 AND excuse.seq < $4
      ORDER BY excuse.seq DESC LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, caller.id, cursor],
+    [associationId, seasonId, caller.id, getSeqBound(cursor)],
   );
 }
 
@@ -36,9 +36,9 @@ export function selectExcuses(executor, { associationId, seasonId }, { isDecided
   return executor.queryRows(
     `${SELECT_EXCUSES}
        AND ($3::boolean IS NULL OR (excuse.status <> 'pending') = $3)
-       AND ($4::bigint IS NULL OR excuse.seq < $4)
+       AND excuse.seq < $4
      ORDER BY excuse.seq DESC LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, isDecided, cursor],
+    [associationId, seasonId, isDecided, getSeqBound(cursor)],
   );
 }
 

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const SELECT_LEDGER_ENTRIES = `
   SELECT entry.id, entry.seq, entry.season_id, entry.direction, entry.amount, entry.category,
@@ -21,10 +21,10 @@ export function selectLedgerEntries(executor, { associationId, seasonId }, filte
     `${SELECT_LEDGER_ENTRIES}
        AND ($3 = 'all' OR entry.season_id IS NOT DISTINCT FROM $2)
        AND ($4::text IS NULL OR entry.direction = $4)
-       AND ($5::bigint IS NULL OR entry.seq < $5)
+       AND entry.seq < $5
      ORDER BY entry.seq DESC
-     LIMIT $6`,
-    [associationId, seasonId, filter.period, filter.direction, filter.cursor, PAGE_SIZE + 1],
+     LIMIT ${PAGE_SIZE + 1}`,
+    [associationId, seasonId, filter.period, filter.direction, getSeqBound(filter.cursor)],
   );
 }
 

@@ -3,11 +3,14 @@ import {
   STUDENT_FLAGS,
   UNREWARDED_DAY_THRESHOLD,
 } from 'rifqa-core/FollowUp';
+import { buildOptionalCondition } from '../../utils/optionalCondition.js';
 
 // One boolean column for each of STUDENT_FLAGS.
 // - An activity counts once it has ended with somebody present. An approved excuse is no absence.
 // - A reward is a grant that was not undone, an honour or a certificate.
-const SELECT_FLAG_COLUMNS = `
+function buildFlagsStatement(personIds) {
+  const filterPeople = (column) => buildOptionalCondition(`${column} = ANY ($3)`, personIds);
+  return `
   WITH recent_activity AS MATERIALIZED (
     SELECT id, starts_at FROM activities activity
     WHERE (association_id, season_id, status) = ($1, $2, 'scheduled') AND ends_at <= $4
@@ -18,7 +21,7 @@ const SELECT_FLAG_COLUMNS = `
   ), recent_attendee AS (
     SELECT person_id AS id FROM attendance
     WHERE association_id = $1 AND activity_id IN (SELECT id FROM recent_activity)
-      AND ($3::uuid[] IS NULL OR person_id = ANY ($3))
+      AND ${filterPeople('person_id')}
   ), reward_period AS MATERIALIZED (
     SELECT least($4, closed_at) - make_interval(hours => 24 * $6) AS starts_at,
            start_date::timestamp AT TIME ZONE timezone AS season_starts_at
@@ -26,7 +29,7 @@ const SELECT_FLAG_COLUMNS = `
   ), rewarded_person AS (
     SELECT DISTINCT txn.to_id AS id FROM coin_txns txn
     WHERE (txn.association_id, txn.season_id, txn.kind) = ($1, $2, 'grant')
-      AND txn.to_id IS NOT NULL AND ($3 IS NULL OR txn.to_id = ANY ($3))
+      AND txn.to_id IS NOT NULL AND ${filterPeople('txn.to_id')}
       AND txn.created_at > (SELECT starts_at FROM reward_period)
       AND NOT EXISTS (SELECT FROM coin_txns WHERE (association_id, refund_of_id) = ($1, txn.id))
     UNION
@@ -42,24 +45,25 @@ const SELECT_FLAG_COLUMNS = `
       AND membership.person_id NOT IN (SELECT id FROM rewarded_person) AS unrewarded,
     membership.person_id IN (
       SELECT student_id FROM follow_ups WHERE (association_id, season_id, status) = ($1, $2, 'open')
-        AND ($3 IS NULL OR student_id = ANY ($3))
+        AND ${filterPeople('student_id')}
     ) AS open_note,
     membership.person_id IN (
       SELECT buyer_id FROM orders WHERE (association_id, season_id, status) = ($1, $2, 'pending')
-        AND ($3 IS NULL OR buyer_id = ANY ($3))
+        AND ${filterPeople('buyer_id')}
     ) AS pending_order
   FROM memberships membership
   JOIN people person ON (person.association_id, person.id) = ($1, membership.person_id)
   CROSS JOIN reward_period
   WHERE (membership.association_id, membership.season_id) = ($1, $2) AND person.role = 'student'
-    AND ($3 IS NULL OR membership.person_id = ANY ($3))`;
+    AND ${filterPeople('membership.person_id')}`;
+}
 
 /**
  * Returns `{ personId, flags }` for each student among `personIds`, or for every student of the
  * season when `personIds` is null. `flags` is a subset of STUDENT_FLAGS.
  */
 export async function selectStudentFlags(executor, { associationId, seasonId, now }, personIds) {
-  const rows = await executor.queryRows(SELECT_FLAG_COLUMNS, [
+  const rows = await executor.queryRows(buildFlagsStatement(personIds), [
     associationId,
     seasonId,
     personIds,

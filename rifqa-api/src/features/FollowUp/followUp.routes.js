@@ -8,7 +8,6 @@ import {
   updateNote,
 } from './followUp.service.js';
 import { insertNote, selectNote, selectNotes } from './notes.queries.js';
-import { assertStudentFilter } from './studentFilter.js';
 
 export function createFollowUpRoutes() {
   return [
@@ -18,10 +17,8 @@ export function createFollowUpRoutes() {
       summary: 'List follow-up notes, newest first',
       permission: 'followUpStudents',
       query: followUpsQuerySchema,
-      async handle(context, { query }) {
-        await assertStudentFilter(context, query.studentId);
-        return toPage(await selectNotes(context.database, context, query));
-      },
+      handle: async (context, { query }) =>
+        toPage(await selectNotes(context.database, context, query)),
     },
     {
       method: 'POST',

@@ -1,5 +1,5 @@
 import { ATTENTION_FLAGS } from 'rifqa-core/FollowUp';
-import { recordAudit } from '../../utils/auditLog.js';
+import { runAuditedChange } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { selectStudentFlags } from './followUp.queries.js';
 import * as noteQueries from './notes.queries.js';
@@ -12,15 +12,11 @@ import {
 
 /** The audit entry omits the category and the note, which are free text about a child. */
 function changeNote(context, action, writeNote) {
-  return context.database.runTransaction(async (transaction) => {
-    const note = requireFound(await writeNote(transaction));
-    await recordAudit(transaction, context, {
-      action,
-      targetId: note.id,
-      personId: note.studentId,
-    });
-    return note;
-  });
+  return runAuditedChange(context, writeNote, (note) => ({
+    action,
+    targetId: note.id,
+    personId: note.studentId,
+  }));
 }
 
 export function updateNote(context, followUpId, changes) {

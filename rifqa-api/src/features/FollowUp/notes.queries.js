@@ -1,4 +1,5 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { buildOptionalCondition } from '../../utils/optionalCondition.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const NOTE_COLUMNS = `
   follow_up.id, follow_up.seq, follow_up.student_id, follow_up.supervisor_id, follow_up.category,
@@ -16,12 +17,12 @@ const SELECT_SEASON_NOTES = `
 export function selectNotes(executor, { associationId, seasonId }, { studentId, status, cursor }) {
   return executor.queryRows(
     `${SELECT_SEASON_NOTES}
-       AND ($3::uuid IS NULL OR follow_up.student_id = $3)
+       AND ${buildOptionalCondition('follow_up.student_id = $3', studentId)}
        AND ($4::text IS NULL OR follow_up.status = $4)
-       AND ($5::bigint IS NULL OR follow_up.seq < $5)
+       AND follow_up.seq < $5
      ORDER BY follow_up.seq DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, studentId, status, cursor],
+    [associationId, seasonId, studentId, status, getSeqBound(cursor)],
   );
 }
 

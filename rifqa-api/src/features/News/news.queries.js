@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const POST_COLUMNS = `
   post.id, post.seq, post.season_id, post.type, post.title, post.body_md, post.person_id,
@@ -34,7 +34,7 @@ export function selectFeed(executor, { associationId, seasonId }, { memberId, ty
        ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}
      ) post ${JOIN_PERSON}
      ORDER BY post.seq DESC`,
-    [associationId, seasonId, memberId, type, cursor ?? Number.MAX_SAFE_INTEGER],
+    [associationId, seasonId, memberId, type, getSeqBound(cursor)],
   );
 }
 

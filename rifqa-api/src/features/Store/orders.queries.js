@@ -1,4 +1,5 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { buildOptionalCondition } from '../../utils/optionalCondition.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 import { IMAGE_URL_COLUMN } from './items.queries.js';
 
 const ORDER_COLUMNS = `
@@ -19,13 +20,13 @@ export function selectOrders(executor, { associationId, seasonId }, filters) {
   const { status, buyerId, code, cursor } = filters;
   return executor.queryRows(
     `${SELECT_SEASON_ORDERS}
-       AND ($3::text IS NULL OR orders.status = $3)
-       AND ($4::uuid IS NULL OR orders.buyer_id = $4)
+       AND ${buildOptionalCondition('orders.status = $3', status)}
+       AND ${buildOptionalCondition('orders.buyer_id = $4', buyerId)}
        AND ($5::text IS NULL OR starts_with(orders.code, $5))
-       AND ($6::bigint IS NULL OR orders.seq < $6)
+       AND orders.seq < $6
      ORDER BY orders.seq DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, status, buyerId, code, cursor],
+    [associationId, seasonId, status, buyerId, code, getSeqBound(cursor)],
   );
 }
 
@@ -60,8 +61,8 @@ export function resolvePendingOrders(transaction, context, status, { orderId, bu
     `UPDATE orders SET status = $3, resolved_by = $4, resolved_at = $5
      FROM store_items item
      WHERE (orders.association_id, orders.season_id, orders.status) = ($1, $2, 'pending')
-       AND ($6::uuid IS NULL OR orders.id = $6)
-       AND ($7::uuid IS NULL OR orders.buyer_id = $7)
+       AND ${buildOptionalCondition('orders.id = $6', orderId)}
+       AND ${buildOptionalCondition('orders.buyer_id = $7', buyerId)}
        AND (item.association_id, item.id) = ($1, orders.item_id)
      RETURNING ${ORDER_COLUMNS}, item.name AS item_name`,
     [associationId, seasonId, status, caller?.id, now, orderId, buyerId],

@@ -1,7 +1,6 @@
 import { pageQuerySchema } from 'rifqa-core/fields';
 import { ordersQuerySchema, purchaseLineSchema } from 'rifqa-core/Store';
 import { toPage } from '../../utils/pagination.js';
-import { assertStudentFilter } from '../FollowUp/studentFilter.js';
 import { selectOrders } from './orders.queries.js';
 import { cancelOrder, collectOrder, createOrder, loadOrder } from './orders.service.js';
 
@@ -27,10 +26,7 @@ export function createOrderRoutes() {
       summary: "List the season's orders, newest first",
       permission: 'staff',
       query: ordersQuerySchema,
-      async handle(context, { query }) {
-        await assertStudentFilter(context, query.buyerId);
-        return listOrders(context, query);
-      },
+      handle: (context, { query }) => listOrders(context, query),
     },
     {
       method: 'GET',

@@ -1,6 +1,7 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import { commonRefusals, generateCode, hasPermission, RefusalError } from 'rifqa-core';
 import { describeOrder, ORDER_CODE_LENGTH, storeRefusals } from 'rifqa-core/Store';
+import { awaitPipeline } from '../../config/pipeline.js';
 import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { postCoinTxns } from '../Bank/ledger.js';
@@ -30,12 +31,12 @@ async function insertOrderWithUniqueCode(transaction, context, values) {
 export function createOrder(context, requestedLine) {
   return runIdempotentTransaction(context, async (transaction) => {
     const line = await reserveLine(transaction, context, requestedLine);
-    const txn = await chargeLines(transaction, context, {
-      kind: 'purchase',
-      buyerId: context.caller.id,
-      lines: [line],
-    });
-    const order = await insertOrderWithUniqueCode(transaction, context, { ...line, txnId: txn.id });
+    const txnId = randomUUID();
+    const purchase = { kind: 'purchase', buyerId: context.caller.id, lines: [line], txnId };
+    const [, order] = await awaitPipeline([
+      chargeLines(transaction, context, purchase),
+      insertOrderWithUniqueCode(transaction, context, { ...line, txnId }),
+    ]);
     return { ...order, itemName: line.name };
   });
 }

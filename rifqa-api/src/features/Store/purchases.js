@@ -25,11 +25,11 @@ export async function reserveLine(transaction, context, { itemId, qty, expectedP
 }
 
 /** Charges `buyerId` for the priced `lines` with one CoinTxn of `kind`, and returns it. */
-export async function chargeLines(transaction, context, { kind, buyerId, lines }) {
+export async function chargeLines(transaction, context, { kind, buyerId, lines, txnId }) {
   const amount = calculateTotalCoins(lines);
   if (amount > MAX_COIN_AMOUNT) throw new RefusalError(storeRefusals.TOTAL_TOO_LARGE);
   const [txn] = await postCoinTxns(transaction, context, [
-    { kind, fromId: buyerId, amount, note: describeLines(lines) },
+    { id: txnId, kind, fromId: buyerId, amount, note: describeLines(lines) },
   ]);
   return txn;
 }

@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const ENTRY_COLUMNS = `
   entry.id, entry.seq, entry.team_id, entry.points, entry.reason, entry.by_id AS by, entry.at,
@@ -54,6 +54,6 @@ export function selectPointEntries(executor, { associationId, seasonId }, { team
      ) entry
      WHERE (team.association_id, team.season_id) = ($1, $2) AND ($3::uuid IS NULL OR team.id = $3)
      ORDER BY entry.seq DESC LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, teamId, cursor ?? Number.MAX_SAFE_INTEGER],
+    [associationId, seasonId, teamId, getSeqBound(cursor)],
   );
 }

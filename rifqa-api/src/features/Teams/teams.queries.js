@@ -33,3 +33,11 @@ export function deleteTeam(executor, { associationId, seasonId }, teamId) {
     [associationId, seasonId, teamId],
   );
 }
+
+export async function countSeasonTeams(executor, { associationId, seasonId }, teamIds) {
+  const { count } = await executor.queryRow(
+    'SELECT count(*) FROM teams WHERE (association_id, season_id) = ($1, $2) AND id = ANY($3)',
+    [associationId, seasonId, teamIds],
+  );
+  return count;
+}

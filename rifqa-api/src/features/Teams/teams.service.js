@@ -1,21 +1,14 @@
-import { recordAudit } from '../../utils/auditLog.js';
+import { runAuditedChange } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
 import { rethrowAsFieldError } from '../../utils/uniqueField.js';
 import * as queries from './teams.queries.js';
 
-/** Runs `writeTeam(transaction)`, which returns the team or null, and audits it as `action`. */
 function changeTeam(context, action, writeTeam) {
-  return context.database
-    .runTransaction(async (transaction) => {
-      const team = requireFound(await writeTeam(transaction));
-      await recordAudit(transaction, context, {
-        action,
-        targetId: team.id,
-        details: { label: team.name },
-      });
-      return team;
-    })
-    .catch(rethrowAsFieldError('teams_name_unique', 'name'));
+  return runAuditedChange(context, writeTeam, (team) => ({
+    action,
+    targetId: team.id,
+    details: { label: team.name },
+  })).catch(rethrowAsFieldError('teams_name_unique', 'name'));
 }
 
 export function createTeam(context, team) {
@@ -34,4 +27,10 @@ export async function deleteTeam(context, teamId) {
   await changeTeam(context, 'team.deleted', (transaction) =>
     queries.deleteTeam(transaction, context, teamId),
   );
+}
+
+/** Throws NOT_FOUND unless every id in `teamIds` is a team of the caller's season. */
+export async function assertSeasonTeams(executor, context, teamIds) {
+  const teamCount = await queries.countSeasonTeams(executor, context, teamIds);
+  requireFound(teamCount === new Set(teamIds).size);
 }

@@ -1,4 +1,5 @@
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { buildOptionalCondition } from '../../utils/optionalCondition.js';
+import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
 
 const VIOLATION_COLUMNS = `
   violation.id, violation.seq, violation.person_id, violation.type, violation.due_coins,
@@ -12,11 +13,11 @@ export function selectViolations(executor, { associationId, seasonId }, { person
      JOIN people student ON (student.association_id, student.id) = ($1, violation.person_id)
      JOIN people author ON (author.association_id, author.id) = ($1, violation.by_id)
      WHERE (violation.association_id, violation.season_id) = ($1, $2)
-       AND ($3::uuid IS NULL OR violation.person_id = $3)
-       AND ($4::bigint IS NULL OR violation.seq < $4)
+       AND ${buildOptionalCondition('violation.person_id = $3', personId)}
+       AND violation.seq < $4
      ORDER BY violation.seq DESC
      LIMIT ${PAGE_SIZE + 1}`,
-    [associationId, seasonId, personId, cursor],
+    [associationId, seasonId, personId, getSeqBound(cursor)],
   );
 }
 

@@ -1,7 +1,6 @@
 import { pageQuerySchema } from 'rifqa-core/fields';
 import { violationSchema, violationsQuerySchema, violationTypeSchema } from 'rifqa-core/Violations';
 import { toPage, toSinglePage } from '../../utils/pagination.js';
-import { assertStudentFilter } from '../FollowUp/studentFilter.js';
 import { selectViolations } from './violations.queries.js';
 import { createViolation, undoViolation } from './violations.service.js';
 import { selectViolationTypes } from './violationTypes.queries.js';
@@ -23,10 +22,7 @@ export function createViolationsRoutes() {
       summary: "List the season's violations, newest first",
       permission: 'staff',
       query: violationsQuerySchema,
-      async handle(context, { query }) {
-        await assertStudentFilter(context, query.personId);
-        return listViolations(context, query);
-      },
+      handle: (context, { query }) => listViolations(context, query),
     },
     {
       method: 'GET',
