@@ -1,6 +1,6 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, TextInput, View } from 'react-native';
+import { Platform, Pressable, TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/theme';
 import { Icon } from '../display/Icon';
 import { IsSheetContext } from '../layout/Sheet';
@@ -15,12 +15,16 @@ const KIND_PROPS = {
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
   // The iOS decimal pad has no minus sign.
-  signedDecimal: { ...VERBATIM, keyboardType: 'numbers-and-punctuation' },
+  signedDecimal: {
+    ...VERBATIM,
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+  },
   code: {
     ...VERBATIM,
     autoCapitalize: 'characters',
     autoComplete: 'off',
-    keyboardType: 'ascii-capable',
+    // Both open a Latin layout on a phone whose keyboard is Arabic.
+    keyboardType: Platform.select({ ios: 'ascii-capable', android: 'visible-password' }),
   },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel' },
@@ -28,6 +32,8 @@ const KIND_PROPS = {
   password: { ...VERBATIM, autoComplete: 'current-password' },
 };
 const PROSE_KINDS = ['text', 'multiline', 'search'];
+// iOS orders text by `writingDirection`. Android orders digit groups and signs by `direction`.
+const LTR_STYLE = { writingDirection: 'ltr', direction: 'ltr' };
 
 export function getFieldBoxClasses({ hasError, isFocused }) {
   const idleBorder = isFocused ? 'border-primary' : 'border-muted/40';
@@ -45,13 +51,15 @@ export function Input({ label, kind = 'text', icon, hasError = false, onBlur, ..
     flex: 1,
     minWidth: 0,
     minHeight: kind === 'multiline' ? 124 : 50,
+    // A taller box would grow behind the keyboard, where iOS does not follow the caret.
+    maxHeight: 220,
     paddingVertical: kind === 'multiline' ? 12 : 0,
     fontFamily: TEXT_VARIANTS.body.fontFamily,
     fontSize: TEXT_VARIANTS.body.fontSize,
     color: colors.text,
     // Unlike Text, TextInput does not mirror textAlign.
     textAlign: isRtl ? 'right' : 'left',
-    writingDirection: PROSE_KINDS.includes(kind) ? undefined : 'ltr',
+    ...(PROSE_KINDS.includes(kind) ? null : LTR_STYLE),
     // The surrounding box shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useCallback, useContext } from 'react';
+import { createContext, useCallback, useContext, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TAB_BAR_HEIGHT } from '../../constants/theme';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -36,6 +36,20 @@ function useRefetchOnFocus() {
 }
 
 /**
+ * Returns the props of a KeyboardAvoidingView that ends at the bottom of the window. Its top is
+ * measured, because bars come and go above it. The keyboard may cover `bottomPadding` of it.
+ */
+function useKeyboardAvoidance(bottomPadding) {
+  const windowHeight = useSafeAreaFrame().height;
+  const [topOffset, setTopOffset] = useState(useSafeAreaInsets().top);
+  return {
+    behavior: 'padding',
+    keyboardVerticalOffset: topOffset - bottomPadding,
+    onLayout: (event) => setTopOffset(windowHeight - event.nativeEvent.layout.height),
+  };
+}
+
+/**
  * The unscrolled frame of every screen: `title`, `subtitle` and `actions` (or a custom `header`),
  * then `children`, then a `footer` pinned above the keyboard and the tab bar.
  */
@@ -43,15 +57,11 @@ export function ScreenFrame({ header, footer, children, ...headerProps }) {
   const isTab = useContext(IsTabContext);
   const navigation = useNavigation();
   const bottomClearance = useBottomClearance();
-  const insets = useSafeAreaInsets();
+  const keyboardProps = useKeyboardAvoidance(footer ? bottomClearance - MIN_BOTTOM_MARGIN : 0);
   useRefetchOnFocus();
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
-      style={{ flex: 1 }}
-    >
+    <KeyboardAvoidingView style={{ flex: 1 }} {...keyboardProps}>
       <View className={`${CONTENT_CLASSES} py-3`}>
         {header ?? (
           <ScreenHeader hasBackButton={!isTab && navigation.canGoBack()} {...headerProps} />

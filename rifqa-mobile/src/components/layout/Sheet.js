@@ -2,17 +2,31 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDismissKey } from '../../services/dismissKey';
 import { AppText } from '../display/AppText';
 import { IconButton } from '../forms/IconButton';
+import { useFocusedInputScroll } from './focusedInputScroll';
 import { CONTENT_CLASSES, useBottomMargin } from './ScreenFrame';
 
 const ANIMATION_CONFIG = { duration: 180 };
 const TOP_MARGIN = 24;
 
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
 export const IsSheetContext = createContext(false);
+
+/** VoiceOver skips only the siblings of a modal view, so this one covers the whole screen. */
+function SheetContainer({ children }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
 
 function SheetBackdrop(props) {
   const { t } = useTranslation();
@@ -42,6 +56,7 @@ export function Sheet({ title, onClose, children }) {
   const presentedModalRef = useRef(null);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomMargin();
+  const { ref: scrollRef } = useFocusedInputScroll();
   // The sheet renders in a portal, outside its screen's navigation context.
   const navigation = useContext(NavigationContext);
   useDismissKey(onClose);
@@ -51,6 +66,9 @@ export function Sheet({ title, onClose, children }) {
     presentedModalRef.current = modalRef.current;
     modalRef.current.present();
   }, []);
+
+  // The portal is above the navigator, so an open sheet would cover the next screen.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
 
   // The library still opens a sheet that unmounted before its animation began.
   function dismissIfUnmounted(snapIndex) {
@@ -67,6 +85,7 @@ export function Sheet({ title, onClose, children }) {
       topInset={insets.top + TOP_MARGIN}
       animationConfigs={ANIMATION_CONFIG}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -74,11 +93,12 @@ export function Sheet({ title, onClose, children }) {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={() => onClose()}
           className={`${CONTENT_CLASSES} gap-4`}
           style={{ paddingBottom }}
         >

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
+import { useFocusedInputScroll } from './focusedInputScroll';
 import { useBottomClearance } from './ScreenFrame';
 import { useTheme } from './ThemedRoot';
 
@@ -10,6 +11,7 @@ export function useScrollProps({ hasFooter }) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const paddingBottom = useBottomClearance({ hasFooter });
+  const focusedInputProps = useFocusedInputScroll();
 
   async function refreshQueries() {
     setIsRefreshing(true);
@@ -18,6 +20,7 @@ export function useScrollProps({ hasFooter }) {
   }
 
   return {
+    ...focusedInputProps,
     // A keyboard user can scroll a region only when it can take focus.
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
