@@ -1,14 +1,13 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 import { SHADOWS } from '../../constants/theme';
 import { useAccountStore } from '../../services/accountStore';
-import { getDirectionProps } from '../../services/appearance';
 import { AppText } from '../display/AppText';
 import { IconBadge } from '../display/IconBadge';
 import { Button } from '../forms/Button';
-import { useTheme } from '../layout/ThemedRoot';
+import { DialogLayer } from './DialogLayer';
 
 const useDialogStore = create(() => ({ dialog: null }));
 
@@ -33,7 +32,6 @@ export function confirmAction(options) {
 
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
-  const { direction } = useTheme();
   const dialog = useDialogStore((state) => state.dialog);
   const accountId = useAccountStore((state) => state.activeAccountId);
   // A question must not outlive the account that was asked.
@@ -50,41 +48,33 @@ export function ConfirmDialogHost() {
   } = dialog;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => closeDialog(false)}
-    >
-      <View className="flex-1 bg-black/60" {...getDirectionProps(direction)}>
-        <ScrollView contentContainerClassName="grow items-center justify-center p-5">
-          <View
-            className="w-full max-w-sm gap-3 rounded-dialog border border-border bg-card p-6"
-            style={SHADOWS.floating}
-          >
-            <View className="items-center">
-              <IconBadge icon={icon} tone={tone} size={68} />
-            </View>
-            <AppText role="heading" variant="heading" align="center">
-              {title}
-            </AppText>
-            {message ? (
-              <AppText tone="muted" align="center">
-                {message}
-              </AppText>
-            ) : null}
-            {content}
-            <Button
-              className="mt-2"
-              label={confirmLabel}
-              variant={tone === 'danger' ? 'danger' : 'primary'}
-              onPress={() => closeDialog(true)}
-            />
-            <Button label={cancelLabel} variant="plain" onPress={() => closeDialog(false)} />
+    <DialogLayer label={title} onDismiss={() => closeDialog(false)}>
+      <ScrollView contentContainerClassName="grow items-center justify-center p-5">
+        <View
+          className="w-full max-w-sm gap-3 rounded-dialog border border-border bg-card p-6"
+          style={SHADOWS.floating}
+        >
+          <View className="items-center">
+            <IconBadge icon={icon} tone={tone} size={68} />
           </View>
-        </ScrollView>
-      </View>
-    </Modal>
+          <AppText role="heading" variant="heading" align="center">
+            {title}
+          </AppText>
+          {message ? (
+            <AppText tone="muted" align="center">
+              {message}
+            </AppText>
+          ) : null}
+          {content}
+          <Button
+            className="mt-2"
+            label={confirmLabel}
+            variant={tone === 'danger' ? 'danger' : 'primary'}
+            onPress={() => closeDialog(true)}
+          />
+          <Button label={cancelLabel} variant="plain" onPress={() => closeDialog(false)} />
+        </View>
+      </ScrollView>
+    </DialogLayer>
   );
 }
