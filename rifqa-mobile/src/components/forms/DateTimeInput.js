@@ -1,18 +1,15 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Keyboard, Pressable } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
-import { getInstantInZone } from 'rifqa-core';
-import { useFormatters } from '../../services/formatters';
+import { REFERENCE_DAY, useFormatters } from '../../services/formatters';
 import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { useTheme } from '../layout/ThemedRoot';
 import { getFieldBoxClasses } from './Input';
 
 const VALUE_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-// A time value needs some day to become a Date. No zone changes its offset on this one.
-const REFERENCE_DAY = '2025-01-15';
 
 function toPickerDate(mode, value) {
   if (!value) return new Date();
@@ -23,14 +20,20 @@ function toPickerDate(mode, value) {
 export function DateTimeInput({ mode, label, value, onChange, hasError }) {
   const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
-  const { formatDay, formatTime, timezone } = useFormatters();
+  const { formatDay, formatClockTime } = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
+  // Android resets an open picker whenever its `date` changes, so this changes only on opening.
+  const [initialDate, setInitialDate] = useState(() => toPickerDate(mode, value));
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setInitialDate(toPickerDate(mode, value));
+    setIsOpen(true);
+  }
 
   function formatValue() {
     if (!value) return t('common.choose');
-    return mode === 'date'
-      ? formatDay(value)
-      : formatTime(getInstantInZone(REFERENCE_DAY, value, timezone));
+    return mode === 'date' ? formatDay(value) : formatClockTime(value);
   }
 
   return (
@@ -39,7 +42,7 @@ export function DateTimeInput({ mode, label, value, onChange, hasError }) {
         role="button"
         aria-label={label}
         aria-valuetext={formatValue()}
-        onPress={() => setIsOpen(true)}
+        onPress={openPicker}
         className={`${getFieldBoxClasses({ hasError })} active:opacity-70`}
       >
         <AppText tone={value ? 'text' : 'muted'} className="flex-1">
@@ -50,7 +53,7 @@ export function DateTimeInput({ mode, label, value, onChange, hasError }) {
       <DateTimePickerModal
         isVisible={isOpen}
         mode={mode}
-        date={toPickerDate(mode, value)}
+        date={initialDate}
         locale={i18n.language}
         isDarkModeEnabled={isDark}
         confirmTextIOS={t('common.done')}
