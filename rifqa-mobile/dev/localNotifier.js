@@ -1,4 +1,5 @@
 // The Notifier of the phone builds. It schedules on the device and uses no push service.
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
 import { i18n } from '../src/services/i18n';
@@ -6,6 +7,8 @@ import { ADHAN_FILE_NAME } from '../src/services/notifier';
 
 // iOS truncates a trigger to whole seconds and rejects one that is not in the future.
 const MIN_LEAD_MS = 1000;
+// Expo Go holds none of the app's sounds, and logs an error for each alert that names one.
+const HAS_BUNDLED_SOUND = !isRunningInExpoGo();
 // An Android channel's sound is immutable, so each recording gets its own channel id.
 const ADHAN_CHANNEL_PREFIX = 'adhan:';
 const ADHAN_CHANNEL_ID = ADHAN_CHANNEL_PREFIX + ADHAN_FILE_NAME;
@@ -21,7 +24,7 @@ async function configureChannels() {
   await Notifications.setNotificationChannelAsync(ADHAN_CHANNEL_ID, {
     name: i18n.t('alerts.adhan'),
     importance: Notifications.AndroidImportance.HIGH,
-    sound: ADHAN_FILE_NAME,
+    ...(HAS_BUNDLED_SOUND ? { sound: ADHAN_FILE_NAME } : null),
   });
   await Notifications.setNotificationChannelAsync(REMINDER_CHANNEL_ID, {
     name: i18n.t('alerts.reminders'),
@@ -70,7 +73,7 @@ export function createLocalNotifier() {
       await ensureChannels();
       if (!(await ensurePermission())) return false;
       if (date.getTime() - Date.now() < MIN_LEAD_MS) return true;
-      const { channelId, soundName } = DELIVERY_BY_SOUND[sound];
+      const { channelId, soundName } = DELIVERY_BY_SOUND[HAS_BUNDLED_SOUND ? sound : 'default'];
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, sound: soundName, interruptionLevel: 'timeSensitive' },

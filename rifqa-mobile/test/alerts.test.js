@@ -11,6 +11,7 @@ import { advanceTime, pressControl, renderApp } from './support/renderApp';
 import { buildPage, buildPerson, SAMPLE_SEASON } from './support/samples';
 
 jest.mock('expo-notifications', () => require('./support/fakeNotifications'));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 // The config of a build with ADHAN_SOUND set.
 jest.mock('expo-constants', () => ({
   expoConfig: { extra: { adhanRecording: { fileName: 'adhan_0a1b2c3d.wav', credit: 'Sample' } } },

@@ -1,7 +1,10 @@
 import { colorScheme } from 'nativewind';
 import { I18nManager } from 'react-native';
 
-/** Native views outside React's layout follow at the next launch. */
+/**
+ * The layout follows getDirectionProps at once. This sets the native default for the next launch,
+ * except on iOS, where expo-localization resets it to the phone's language.
+ */
 export function applyDirection({ isRtl }) {
   I18nManager.allowRTL(isRtl);
   I18nManager.forceRTL(isRtl);

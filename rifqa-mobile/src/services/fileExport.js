@@ -1,8 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+// Path separators, and what a file system or Android's URI parser rejects.
+const UNSAFE_NAME_PATTERN = /[\\/:*?"<>|#%[\]^]/g;
+
 export function createCacheFile(fileName) {
-  const file = new File(Paths.cache, fileName.replace(/[\\/:*?"<>|#%]/g, '-'));
+  const file = new File(Paths.cache, fileName.replace(UNSAFE_NAME_PATTERN, '-'));
   if (file.exists) file.delete();
   return file;
 }

@@ -1,8 +1,7 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { commonRefusals } from 'rifqa-core';
 import { useApiMutation, useInvalidateQueries } from './api.hooks';
+import { useIdempotentConfig } from './idempotentConfig';
 import { showErrorToast, showToast } from './toast';
 
 /**
@@ -12,9 +11,9 @@ import { showErrorToast, showToast } from './toast';
 export function useIdempotentUpload(path, { successMessage }) {
   const { t } = useTranslation();
   const invalidateQueries = useInvalidateQueries();
-  const [headers] = useState(() => ({ 'Idempotency-Key': randomUUID() }));
+  const config = useIdempotentConfig();
 
-  return useApiMutation((api, fields) => api.upload(path, fields, { headers }), {
+  return useApiMutation((api, fields) => api.upload(path, fields, config), {
     successMessage,
     onError(error) {
       if (error.code === commonRefusals.IDEMPOTENCY_KEY_REUSED.code) {

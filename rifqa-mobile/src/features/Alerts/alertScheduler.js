@@ -2,9 +2,10 @@ import { planAlerts } from 'rifqa-core/Alerts';
 import { useAccountStore } from '../../services/accountStore';
 import { i18n } from '../../services/i18n';
 import { usePreferences } from '../../services/preferences';
+import { createSerialQueue } from '../../services/serialQueue';
 import { deleteSource, useAlertStore } from './alertStore';
 
-let lastRun = Promise.resolve();
+const runSerially = createSerialQueue();
 let appliedPlanJson = null;
 
 function waitForHydration({ persist }) {
@@ -77,9 +78,7 @@ async function applyPlan(notifier, isForced) {
  * unchanged plan again, which restores alarms that the system dropped and re-reads the permission.
  */
 export function syncAlerts(notifier, { isForced = false } = {}) {
-  const run = () => applyPlan(notifier, isForced);
-  lastRun = lastRun.then(run, run);
-  return lastRun;
+  return runSerially(() => applyPlan(notifier, isForced));
 }
 
 /** Syncs after every change to an input of the plan. Returns a function that unsubscribes. */
