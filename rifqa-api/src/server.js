@@ -1,21 +1,12 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { createDatabase } from './config/database.js';
+import { startHttpServer } from './config/httpServer.js';
 import { createJobQueue } from './config/jobQueue.js';
 import { deriveKeys } from './config/keys.js';
 import { createRoutes } from './routes.js';
 import { createJobs } from './scripts/jobs.js';
 
-const SHUTDOWN_TIMEOUT_MS = 10_000;
 const systemClock = { now: () => new Date() };
-
-async function closeHttpServer(httpServer) {
-  const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  httpServer.close();
-  await once(httpServer, 'close');
-  clearTimeout(timer);
-}
 
 /**
  * Builds the API from the given parts and listens. Jobs run after `jobQueue.start()`.
@@ -29,10 +20,8 @@ export async function startServer({
   sms = null,
   clock = systemClock,
 }) {
-  const httpServer = createServer().listen(settings.port, settings.host);
-  await once(httpServer, 'listening');
-  const hostname = settings.host === '0.0.0.0' ? 'localhost' : settings.host;
-  const url = `http://${hostname}:${httpServer.address().port}`;
+  const httpServer = await startHttpServer(settings);
+  const { url } = httpServer;
 
   const dependencies = {
     settings: { ...settings, publicUrl: settings.publicUrl ?? url },
@@ -44,11 +33,11 @@ export async function startServer({
     clock,
   };
   const routes = createRoutes(dependencies);
-  httpServer.on('request', createApp({ ...dependencies, routes }));
+  httpServer.mountApp(createApp({ ...dependencies, routes }));
   const jobQueue = createJobQueue({ ...dependencies, jobs: createJobs(dependencies) });
 
   async function stop() {
-    await Promise.all([closeHttpServer(httpServer), jobQueue.stop()]);
+    await Promise.all([httpServer.close(), jobQueue.stop()]);
     await dependencies.database.close();
   }
 
