@@ -8,7 +8,7 @@ import { OfflineBar } from '../components/feedback/OfflineBar';
 import { useTheme } from '../components/layout/ThemedRoot';
 import { PersonContext, useAccountStore } from '../services/accountStore';
 import { QueryCacheProvider } from '../services/queryCache';
-import { ViewedSeasonBar } from './components/ViewedSeasonBar';
+import { ClosedSeasonBar } from './components/ClosedSeasonBar';
 import { FEATURES } from './features';
 import { createLinking } from './linking';
 import { RoleStack } from './RoleStack';
@@ -40,7 +40,7 @@ function AccountNavigation({ person, isLaunch, onReady }) {
       <BottomSheetModalProvider>
         <View className="flex-1" style={{ paddingTop: insets.top }}>
           <OfflineBar />
-          <ViewedSeasonBar />
+          <ClosedSeasonBar />
           {person ? ACCOUNT_COMPONENTS.map((Component, index) => <Component key={index} />) : null}
           <RoleStack person={person} />
         </View>
@@ -50,8 +50,14 @@ function AccountNavigation({ person, isLaunch, onReady }) {
 }
 
 export function RootNavigator() {
-  const person = useAccountStore((state) => state.accounts[state.activeAccountId] ?? null);
+  const account = useAccountStore((state) => state.accounts[state.activeAccountId] ?? null);
   const viewedSeasonId = useAccountStore((state) => state.viewedSeason?.id);
+  // While an admin reads a past season, screens treat it as the person's own closed season.
+  const person = useMemo(
+    () =>
+      viewedSeasonId ? { ...account, seasonId: viewedSeasonId, seasonStatus: 'closed' } : account,
+    [account, viewedSeasonId],
+  );
   const [isLaunch, setIsLaunch] = useState(true);
 
   return (

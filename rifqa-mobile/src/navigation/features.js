@@ -40,8 +40,9 @@ import { violationsFeature } from '../features/Violations/violations.feature';
  * A feature is `{ screens, accountComponents? }`.
  * - A screen is `{ name, path, titleKey, permission, getComponent }`. `getComponent` uses `require`
  *   so that the screen's module is evaluated on first use. A tab or menu tile adds `icon`; a tab
- *   may add a shorter `tabTitleKey` and a `TabBadge` component. With `needsSeason: true`, the
- *   navigator renders NoSeasonScreen instead while `person.seasonId` is null.
+ *   may add a shorter `tabTitleKey` and a `TabBadge` component.
+ * - The navigator replaces a screen with `needsSeason: true` while the person has no season, and
+ *   one with `needsActiveSeason: true` also while their season is closed.
  * - `accountComponents` stay mounted above the navigator while an account is active.
  */
 export const FEATURES = [

@@ -1,9 +1,8 @@
-import { useAccountStore, usePermission, usePerson } from './accountStore';
+import { usePermission, usePerson } from './accountStore';
 
 /** Returns false with no season, in a closed season, and while an admin reads another season. */
 export function useIsSeasonWritable() {
-  const isCurrentSeason = useAccountStore((state) => state.viewedSeason === null);
-  return usePerson()?.seasonStatus === 'active' && isCurrentSeason;
+  return usePerson()?.seasonStatus === 'active';
 }
 
 /** Like usePermission, for an action that changes the season's records. */

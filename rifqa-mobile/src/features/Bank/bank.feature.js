@@ -17,7 +17,7 @@ export const bankFeature = {
       path: 'bank/transfer',
       titleKey: 'bank.transfer.title',
       permission: 'student',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/TransferScreen').TransferScreen,
     },
     {
@@ -25,7 +25,7 @@ export const bankFeature = {
       path: 'bank/receive',
       titleKey: 'bank.receive.title',
       permission: 'student',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/ReceiveScreen').ReceiveScreen,
     },
     {

@@ -14,7 +14,7 @@ export const certificatesFeature = {
       path: 'certificates/edit/:batchId?',
       titleKey: 'certificates.title',
       permission: 'issueCertificates',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/CertificateFormScreen').CertificateFormScreen,
     },
     {

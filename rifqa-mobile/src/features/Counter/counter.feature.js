@@ -6,7 +6,7 @@ export const counterFeature = {
       titleKey: 'counter.title',
       icon: 'storefront',
       permission: 'sellAtCounter',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/CounterScreen').CounterScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const excusesFeature = {
       titleKey: 'excuses.title',
       icon: 'hand-left',
       permission: 'student',
+      needsSeason: true,
       getComponent: () => require('./screens/ExcusesScreen').ExcusesScreen,
     },
     {
@@ -13,6 +14,7 @@ export const excusesFeature = {
       path: 'excuses/new/:activityId?',
       titleKey: 'excuses.add',
       permission: 'student',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/ExcuseFormScreen').ExcuseFormScreen,
     },
     {
@@ -20,6 +22,7 @@ export const excusesFeature = {
       path: 'excuses/decided',
       titleKey: 'excuses.decidedTitle',
       permission: 'decideExcuses',
+      needsSeason: true,
       getComponent: () => require('./screens/DecidedExcusesScreen').DecidedExcusesScreen,
     },
   ],

@@ -22,7 +22,7 @@ export const followUpFeature = {
       path: 'students/:personId/note/:followUpId?',
       titleKey: 'followUp.title',
       permission: 'followUpStudents',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/FollowUpFormScreen').FollowUpFormScreen,
     },
   ],

@@ -14,7 +14,7 @@ export const guestsFeature = {
       path: 'guest-codes/new',
       titleKey: 'guests.add',
       permission: 'inviteGuests',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/GuestCodeFormScreen').GuestCodeFormScreen,
     },
     {

@@ -14,7 +14,7 @@ export const leagueFeature = {
       path: 'league/result/:matchId?',
       titleKey: 'league.title',
       permission: 'manageLeague',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/MatchFormScreen').MatchFormScreen,
     },
   ],

@@ -15,7 +15,7 @@ export const newsFeature = {
       path: 'news/edit/:postId?',
       titleKey: 'news.title',
       permission: 'publishNews',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/PostFormScreen').PostFormScreen,
     },
   ],

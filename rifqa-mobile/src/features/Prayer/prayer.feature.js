@@ -7,6 +7,7 @@ export const prayerFeature = {
       tabTitleKey: 'prayer.tabTitle',
       icon: 'moon',
       permission: 'signedIn',
+      needsSeason: true,
       getComponent: () => require('./screens/PrayerTimesScreen').PrayerTimesScreen,
     },
   ],

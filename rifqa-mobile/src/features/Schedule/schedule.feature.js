@@ -6,6 +6,7 @@ export const scheduleFeature = {
       titleKey: 'schedule.title',
       icon: 'calendar',
       permission: 'signedIn',
+      needsSeason: true,
       getComponent: () => require('./screens/ScheduleScreen').ScheduleScreen,
     },
     {
@@ -14,6 +15,7 @@ export const scheduleFeature = {
       titleKey: 'schedule.adminTitle',
       icon: 'calendar-number',
       permission: 'manageSchedule',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/ScheduleAdminScreen').ScheduleAdminScreen,
     },
     {
@@ -21,6 +23,7 @@ export const scheduleFeature = {
       path: 'activities/edit/:activityId?',
       titleKey: 'schedule.adminTitle',
       permission: 'manageSchedule',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/ActivityFormScreen').ActivityFormScreen,
     },
   ],

@@ -57,7 +57,7 @@ export const storeFeature = {
       path: 'store-admin/edit/:itemId?',
       titleKey: 'storeAdmin.title',
       permission: 'manageStore',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/StoreItemFormScreen').StoreItemFormScreen,
     },
   ],

@@ -23,7 +23,7 @@ export const teamsFeature = {
       path: 'teams/edit/:teamId?',
       titleKey: 'teams.title',
       permission: 'manageTeams',
-      needsSeason: true,
+      needsActiveSeason: true,
       getComponent: () => require('./screens/TeamFormScreen').TeamFormScreen,
     },
   ],

@@ -24,7 +24,6 @@ export const violationsFeature = {
       titleKey: 'violationTypes.title',
       icon: 'hand-left',
       permission: 'manageLimits',
-      needsSeason: true,
       getComponent: () => require('./screens/ViolationTypesScreen').ViolationTypesScreen,
     },
     {
@@ -32,7 +31,6 @@ export const violationsFeature = {
       path: 'violation-types/edit/:violationTypeId?',
       titleKey: 'violationTypes.title',
       permission: 'manageLimits',
-      needsSeason: true,
       getComponent: () => require('./screens/ViolationTypeFormScreen').ViolationTypeFormScreen,
     },
   ],

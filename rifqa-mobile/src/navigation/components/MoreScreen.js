@@ -18,7 +18,12 @@ export function MoreScreen({ navigation }) {
         <Section key={key} title={t(`navigation.sections.${key}`)}>
           <TileGrid>
             {screens.map(({ name, icon, titleKey }) => (
-              <Card key={name} onPress={() => navigation.navigate(name)} className="grow gap-2.5">
+              <Card
+                key={name}
+                testID="menu-tile"
+                onPress={() => navigation.navigate(name)}
+                className="grow gap-2.5"
+              >
                 <IconBadge icon={icon} tone={tone} />
                 <AppText variant="strong">{t(titleKey)}</AppText>
               </Card>

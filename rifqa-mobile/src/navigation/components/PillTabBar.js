@@ -33,6 +33,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
     <View className="absolute w-full max-w-lg self-center px-5" style={{ bottom }}>
       <View
         role="tablist"
+        testID="tab-bar"
         className="flex-row rounded-full border border-border bg-card px-2"
         style={{ height: TAB_BAR_HEIGHT, ...SHADOWS.floating }}
       >

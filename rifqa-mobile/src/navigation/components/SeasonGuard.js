@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { NoSeasonScreen } from '../../features/Seasons/components/NoSeasonScreen';
 import { usePerson } from '../../services/accountStore';
+import { ClosedSeasonScreen } from './ClosedSeasonScreen';
 
-/** Renders `children`, unless `screen` declares `needsSeason` and the person has no season. */
-export function SeasonGuard({ screen, children }) {
+/** Renders `children`, unless the person lacks the season that `screen` declares it needs. */
+export function SeasonGuard({ screen: { titleKey, needsSeason, needsActiveSeason }, children }) {
   const { t } = useTranslation();
   const person = usePerson();
-  if (screen.needsSeason && person.seasonId === null)
-    return <NoSeasonScreen title={t(screen.titleKey)} />;
+  if ((needsSeason || needsActiveSeason) && person.seasonId === null)
+    return <NoSeasonScreen title={t(titleKey)} />;
+  if (needsActiveSeason && person.seasonStatus !== 'active')
+    return <ClosedSeasonScreen title={t(titleKey)} />;
   return children;
 }

@@ -39,7 +39,7 @@ export function SignInScreen() {
 
   return (
     <Screen title={t('auth.welcome')} actions={<LanguageSwitch />}>
-      <BrandHero caption={t('auth.tagline')} className="max-h-[340px] grow" />
+      <BrandHero caption={t('auth.tagline')} />
       <View className="w-full max-w-md gap-4 self-center">
         <SegmentedTabs options={tabOptions} value={tab} onChange={selectTab} />
         {tab === 'card' ? (

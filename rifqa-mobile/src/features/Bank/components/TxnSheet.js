@@ -9,6 +9,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
 import { translateError } from '../../../services/i18n';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { useUndoTxn } from '../bank.hooks';
 import { TxnRow } from './TxnRow';
@@ -49,14 +50,24 @@ function UndoButton({ txn, onDone }) {
   );
 }
 
-/** Shows `txn` to staff, with Undo or else the reason why it cannot be undone. */
-export function TxnSheet({ txn, onClose }) {
+/** Renders Undo, or else the reason why `txn` cannot be undone. */
+function UndoOption({ txn, onDone }) {
   const { t } = useTranslation();
   const person = usePerson();
   const { timezone } = useFormatters();
   const now = useNow(MINUTE_MS);
   const refusal = findUndoRefusal({ person, txn, now, timezone });
+  if (!refusal) return <UndoButton txn={txn} onDone={onDone} />;
   const isOpenPurchase = txn.kind === 'purchase' && !txn.isRefunded;
+  return (
+    <Banner message={isOpenPurchase ? t('bank.undo.purchaseHint') : translateError(refusal)} />
+  );
+}
+
+/** The staff view of `txn`. */
+export function TxnSheet({ txn, onClose }) {
+  const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
 
   return (
     <Sheet title={t('bank.history.details')} onClose={onClose}>
@@ -64,11 +75,7 @@ export function TxnSheet({ txn, onClose }) {
       {txn.byName ? (
         <AppText tone="muted">{t('bank.history.recordedBy', { name: txn.byName })}</AppText>
       ) : null}
-      {refusal ? (
-        <Banner message={isOpenPurchase ? t('bank.undo.purchaseHint') : translateError(refusal)} />
-      ) : (
-        <UndoButton txn={txn} onDone={onClose} />
-      )}
+      {isSeasonWritable ? <UndoOption txn={txn} onDone={onClose} /> : null}
     </Sheet>
   );
 }

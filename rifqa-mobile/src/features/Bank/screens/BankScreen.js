@@ -1,6 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from '../../../components/display/AppText';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
@@ -9,17 +9,45 @@ import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
 import { usePerson } from '../../../services/accountStore';
 import { useIsOnline } from '../../../services/connectivity';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useOwnTxns, useWallet } from '../bank.hooks';
+import { MoneyOfflineBanner } from '../components/MoneyOfflineBanner';
 import { TxnRow } from '../components/TxnRow';
 import { WalletCard } from '../components/WalletCard';
 
-export function BankScreen({ navigation }) {
+function WalletActions() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <Button
+          className="flex-1"
+          icon="send"
+          label={t('bank.transfer.title')}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('Transfer')}
+        />
+        <Button
+          className="flex-1"
+          variant="secondary"
+          icon="qr-code"
+          label={t('bank.receive.title')}
+          onPress={() => navigation.navigate('Receive')}
+        />
+      </View>
+      <MoneyOfflineBanner />
+    </>
+  );
+}
+
+export function BankScreen() {
   const { t } = useTranslation();
   const person = usePerson();
-  const isOnline = useIsOnline();
+  const isSeasonWritable = useIsSeasonWritable();
   const walletQuery = useWallet();
   const txnsQuery = useOwnTxns(walletQuery.data?.balance);
-  const canTransfer = isOnline && person.seasonStatus === 'active';
 
   if (!walletQuery.data) {
     return (
@@ -43,27 +71,7 @@ export function BankScreen({ navigation }) {
       }
     >
       <WalletCard wallet={walletQuery.data} />
-      <View className="flex-row gap-3">
-        <Button
-          className="flex-1"
-          icon="send"
-          label={t('bank.transfer.title')}
-          disabled={!canTransfer}
-          onPress={() => navigation.navigate('Transfer')}
-        />
-        <Button
-          className="flex-1"
-          variant="secondary"
-          icon="qr-code"
-          label={t('bank.receive.title')}
-          onPress={() => navigation.navigate('Receive')}
-        />
-      </View>
-      {canTransfer ? null : (
-        <AppText variant="caption" tone="muted" align="center">
-          {t(isOnline ? 'refusals.NO_ACTIVE_SEASON' : 'moneyAction.offline')}
-        </AppText>
-      )}
+      {isSeasonWritable ? <WalletActions /> : null}
       <Section title={t('bank.transactions')} />
     </ListScreen>
   );

@@ -15,6 +15,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { useFormatters } from '../../../services/formatters';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { useTransferCoins, useWallet } from '../bank.hooks';
+import { MoneyOfflineBanner } from '../components/MoneyOfflineBanner';
 import { RecipientPicker } from '../components/RecipientPicker';
 import { TransferBreakdown } from '../components/TransferBreakdown';
 
@@ -94,7 +95,7 @@ function TransferForm({ recipient, wallet, onChangeRecipient }) {
           message={t('bank.transfer.shortfall', { coins: formatCoins(-quote.balanceAfter) })}
         />
       )}
-      {isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       <Card>
         <TransferBreakdown quote={quote} />
       </Card>

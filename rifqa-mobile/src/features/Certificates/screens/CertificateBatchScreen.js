@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
 import { Section } from '../../../components/layout/Section';
-import { usePerson } from '../../../services/accountStore';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { useCertificateBatch, useWithdrawCertificateBatch } from '../certificates.hooks';
 import { CertificateActions } from '../components/CertificateActions';
@@ -16,7 +16,7 @@ import { CertificateSheet } from '../components/CertificateSheet';
 function CertificateBatch({ batch, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isEditable = usePerson().seasonStatus === 'active';
+  const isEditable = useIsSeasonWritable();
   const withdrawBatch = useWithdrawCertificateBatch(batch.id);
   const [openCertificate, setOpenCertificate] = useState(null);
   const certificates = batch.certificates.map((certificate) => ({ ...batch, ...certificate }));

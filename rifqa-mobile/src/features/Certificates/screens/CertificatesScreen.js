@@ -4,9 +4,8 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
-import { SeasonLoader } from '../../Schedule/components/SeasonLoader';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useCertificateBatches } from '../certificates.hooks';
 import { CertificateArtwork } from '../components/CertificateArtwork';
 
@@ -28,10 +27,10 @@ function BatchRow({ batch, onPress }) {
   );
 }
 
-function BatchList({ navigation }) {
+export function CertificatesScreen({ navigation }) {
   const { t } = useTranslation();
   const batchesQuery = useCertificateBatches();
-  const canIssue = usePerson().seasonStatus === 'active';
+  const canIssue = useIsSeasonWritable();
   const addAction = {
     icon: 'add',
     label: t('certificates.add'),
@@ -58,14 +57,5 @@ function BatchList({ navigation }) {
         />
       )}
     />
-  );
-}
-
-export function CertificatesScreen({ navigation }) {
-  const { t } = useTranslation();
-  return (
-    <SeasonLoader title={t('certificates.title')}>
-      {() => <BatchList navigation={navigation} />}
-    </SeasonLoader>
   );
 }

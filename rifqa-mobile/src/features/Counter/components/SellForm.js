@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { matchesSearchText } from 'rifqa-core';
 import { AppText } from '../../../components/display/AppText';
-import { Banner } from '../../../components/feedback/Banner';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
 import { SearchInput } from '../../../components/forms/Input';
 import { Pill } from '../../../components/forms/PillGroup';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { useStoreItems } from '../../Store/store.hooks';
 import { useBasket, useCounterSale } from '../counter.hooks';
 import { BasketItemRow } from './BasketItemRow';
@@ -60,7 +60,7 @@ function BasketForm({ items, student, isLive, onDone }) {
   }
   return (
     <View className="gap-3">
-      {sale.isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       <ItemPicker items={items} basket={basket} />
       {basket.lines.map((line) => (
         <BasketItemRow key={line.id} basket={basket} item={line} />

@@ -3,6 +3,7 @@ import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { ExcuseCard } from '../components/ExcuseCard';
 import { useDecidedExcuses, useDecideExcuse } from '../excuses.hooks';
 
@@ -35,6 +36,7 @@ function CorrectionButton({ excuse }) {
 
 export function DecidedExcusesScreen() {
   const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
   const excusesQuery = useDecidedExcuses();
   return (
     <ListScreen
@@ -49,7 +51,7 @@ export function DecidedExcusesScreen() {
       }
       renderItem={(excuse) => (
         <ExcuseCard excuse={excuse}>
-          <CorrectionButton excuse={excuse} />
+          {isSeasonWritable ? <CorrectionButton excuse={excuse} /> : null}
         </ExcuseCard>
       )}
     />

@@ -4,6 +4,7 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { ExcuseCard } from '../components/ExcuseCard';
 import { useOwnExcuses, useWithdrawExcuse } from '../excuses.hooks';
 
@@ -35,6 +36,7 @@ function WithdrawButton({ excuse }) {
 
 export function ExcusesScreen({ navigation }) {
   const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
   const excusesQuery = useOwnExcuses();
   const addAction = {
     icon: 'add',
@@ -45,19 +47,21 @@ export function ExcusesScreen({ navigation }) {
   return (
     <ListScreen
       title={t('excuses.title')}
-      actions={<IconButton isPrimary {...addAction} />}
+      actions={isSeasonWritable ? <IconButton isPrimary {...addAction} /> : null}
       query={excusesQuery}
       empty={
         <StateMessage
           icon="hand-left-outline"
           title={t('excuses.emptyTitle')}
           message={t('excuses.emptyMessage')}
-          action={addAction}
+          action={isSeasonWritable ? addAction : null}
         />
       }
       renderItem={(excuse) => (
         <ExcuseCard excuse={excuse}>
-          {excuse.status === 'pending' ? <WithdrawButton excuse={excuse} /> : null}
+          {isSeasonWritable && excuse.status === 'pending' ? (
+            <WithdrawButton excuse={excuse} />
+          ) : null}
         </ExcuseCard>
       )}
     />

@@ -9,6 +9,7 @@ import { Button } from '../../../components/forms/Button';
 import { IconButton } from '../../../components/forms/IconButton';
 import { Card } from '../../../components/layout/Card';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useSetFollowUpStatus } from '../followUp.hooks';
 
 /** `showsStudent` is for a list that mixes students. */
@@ -16,6 +17,7 @@ export function NoteCard({ followUp, showsStudent = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDateTime } = useFormatters();
+  const isSeasonWritable = useIsSeasonWritable();
   const { id: followUpId, studentId: personId } = followUp;
   const isOpen = followUp.status === 'open';
   const toggleStatus = useSetFollowUpStatus(followUpId, isOpen ? 'closed' : 'open');
@@ -49,18 +51,22 @@ export function NoteCard({ followUp, showsStudent = false }) {
             {formatDateTime(followUp.at)}
           </AppText>
         </View>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t(isOpen ? 'followUp.close' : 'followUp.reopen')}
-          isBusy={toggleStatus.isPending}
-          onPress={toggleStatus.mutate}
-        />
-        <IconButton
-          icon="create-outline"
-          label={t('followUp.edit')}
-          onPress={() => navigation.navigate('FollowUpForm', { personId, followUpId })}
-        />
+        {isSeasonWritable ? (
+          <>
+            <Button
+              isCompact
+              variant="secondary"
+              label={t(isOpen ? 'followUp.close' : 'followUp.reopen')}
+              isBusy={toggleStatus.isPending}
+              onPress={toggleStatus.mutate}
+            />
+            <IconButton
+              icon="create-outline"
+              label={t('followUp.edit')}
+              onPress={() => navigation.navigate('FollowUpForm', { personId, followUpId })}
+            />
+          </>
+        ) : null}
       </View>
     </Card>
   );

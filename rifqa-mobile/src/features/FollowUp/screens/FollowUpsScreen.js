@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { PersonPickerSheet } from '../../Participants/components/PersonPickerSheet';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { FlagTags } from '../components/FlagTags';
@@ -14,6 +15,7 @@ import { useFollowUps, useStudentsNeedingAttention } from '../followUp.hooks';
 
 export function FollowUpsScreen({ navigation }) {
   const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
   const [tabName, setTabName] = useState('attention');
   const [status, setStatus] = useState('open');
   // `{ title, screenName }` while the student picker is open. The picked student opens `screenName`.
@@ -57,7 +59,7 @@ export function FollowUpsScreen({ navigation }) {
           icon="document-text-outline"
           title={t('followUp.notesEmptyTitle')}
           message={t('followUp.notesEmptyMessage')}
-          action={addAction}
+          action={isSeasonWritable ? addAction : null}
         />
       ),
       renderItem: (followUp) => <NoteCard showsStudent followUp={followUp} />,
@@ -77,7 +79,7 @@ export function FollowUpsScreen({ navigation }) {
         actions={
           <>
             <IconButton {...findAction} />
-            <IconButton isPrimary {...addAction} />
+            {isSeasonWritable ? <IconButton isPrimary {...addAction} /> : null}
           </>
         }
         {...listPropsByTab[tabName]}

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { Button } from '../../../components/forms/Button';
+import { IconButton } from '../../../components/forms/IconButton';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useSeasonTxns } from '../../Bank/bank.hooks';
 import { TxnRow } from '../../Bank/components/TxnRow';
 import { ViolationRow } from '../../Violations/components/ViolationRow';
@@ -56,6 +57,7 @@ function useProfileSections(profileQuery) {
 function StudentProfile({ profileQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isSeasonWritable = useIsSeasonWritable();
   const profile = profileQuery.data;
   const sections = useProfileSections(profileQuery);
   const [sectionName, setSectionName] = useState('notes');
@@ -69,12 +71,14 @@ function StudentProfile({ profileQuery }) {
     <ListScreen
       title={t('studentProfile.title')}
       actions={
-        <Button
-          isCompact
-          icon="add"
-          label={t('followUp.add')}
-          onPress={() => navigation.navigate('FollowUpForm', { personId: profile.id })}
-        />
+        isSeasonWritable ? (
+          <IconButton
+            isPrimary
+            icon="add"
+            label={t('followUp.add')}
+            onPress={() => navigation.navigate('FollowUpForm', { personId: profile.id })}
+          />
+        ) : null
       }
       empty={<StateMessage icon={icon} title={t(`studentProfile.empty.${sectionName}`)} />}
       {...listProps}

@@ -9,6 +9,7 @@ import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Sheet } from '../../../components/layout/Sheet';
 import { isolateLtr } from '../../../services/formatters';
+import { LANGUAGE_OPTIONS } from '../../../services/i18n';
 import { DELIVERY_STATUS_TONES } from '../../CardDistribution/deliveryStatuses';
 import { useSendGuestCode } from '../guests.hooks';
 
@@ -29,10 +30,6 @@ function DeliverySheet({ guest, channel, onClose }) {
       onClose();
     },
   });
-  const languageOptions = ['ar', 'en'].map((value) => ({
-    value,
-    label: t(`settings.language.${value}`),
-  }));
 
   return (
     <Sheet title={t(`guests.sendBy.${channel}`)} onClose={onClose}>
@@ -41,7 +38,7 @@ function DeliverySheet({ guest, channel, onClose }) {
         form={form}
         name="language"
         label={t('guests.messageLanguage')}
-        options={languageOptions}
+        options={LANGUAGE_OPTIONS}
       />
       <SubmitButton form={form} icon="send" label={t('guests.send')} />
     </Sheet>

@@ -4,6 +4,7 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { DeleteButton } from '../../../components/forms/DeleteButton';
 import { Screen } from '../../../components/layout/Screen';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useDeliveryChannels } from '../../Auth/auth.hooks';
 import { GuestCodeCard } from '../components/GuestCodeCard';
 import { GuestDeliveryRow } from '../components/GuestDeliveryRow';
@@ -34,6 +35,12 @@ export function GuestCodeScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const guestQuery = useGuestCode(route.params.guestId);
+  const isSeasonWritable = useIsSeasonWritable();
+  const addAction = {
+    icon: 'add',
+    label: t('guests.add'),
+    onPress: () => navigation.replace('GuestCodeForm'),
+  };
   return (
     <Screen title={t('guests.code')} subtitle={guestQuery.data?.displayName}>
       <QueryView query={guestQuery}>
@@ -46,11 +53,7 @@ export function GuestCodeScreen({ navigation, route }) {
               tone="muted"
               title={t('refusals.GUEST_CODE_ENDED')}
               message={t('guests.endedAt', { time: formatDateTime(guest.expiresAt) })}
-              action={{
-                icon: 'add',
-                label: t('guests.add'),
-                onPress: () => navigation.replace('GuestCodeForm'),
-              }}
+              action={isSeasonWritable ? addAction : null}
             />
           )
         }

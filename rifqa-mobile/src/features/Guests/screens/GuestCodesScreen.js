@@ -7,8 +7,8 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { useGuestCodes } from '../guests.hooks';
 
@@ -36,7 +36,7 @@ export function GuestCodesScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useNow(MINUTE_MS);
   const guestsQuery = useGuestCodes();
-  const isSeasonActive = usePerson().seasonStatus === 'active';
+  const isSeasonWritable = useIsSeasonWritable();
   const addAction = {
     icon: 'add',
     label: t('guests.add'),
@@ -46,14 +46,14 @@ export function GuestCodesScreen({ navigation }) {
   return (
     <ListScreen
       title={t('guests.title')}
-      actions={isSeasonActive ? <IconButton isPrimary {...addAction} /> : null}
+      actions={isSeasonWritable ? <IconButton isPrimary {...addAction} /> : null}
       query={guestsQuery}
       empty={
         <StateMessage
           icon="ticket-outline"
           title={t('guests.emptyTitle')}
-          message={t(isSeasonActive ? 'guests.scope' : 'guests.needsSeason')}
-          action={isSeasonActive ? addAction : null}
+          message={t('guests.scope')}
+          action={isSeasonWritable ? addAction : null}
         />
       }
       renderItem={(guest) => (

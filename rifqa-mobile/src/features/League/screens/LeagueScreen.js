@@ -3,14 +3,14 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { LeagueTable } from '../components/LeagueTable';
 import { MatchCard } from '../components/MatchCard';
 import { useLeague } from '../league.hooks';
 
 export function LeagueScreen({ navigation }) {
   const { t } = useTranslation();
-  const canManage = usePermission('manageLeague');
+  const canManage = useWritePermission('manageLeague');
   const leagueQuery = useLeague();
   const standings = leagueQuery.data?.table ?? [];
   const addAction = canManage

@@ -6,7 +6,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
-import { SeasonLoader } from '../../Schedule/components/SeasonLoader';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { PostCard } from '../components/PostCard';
 import { usePosts } from '../news.hooks';
 
@@ -16,12 +16,12 @@ const FILTERS = {
   certificate: { permission: 'student', icon: 'ribbon-outline', type: 'certificate' },
 };
 
-function NewsFeed({ navigation }) {
+export function NewsScreen({ navigation }) {
   const { t } = useTranslation();
   const person = usePerson();
   const [filterName, setFilterName] = useState('all');
   const postsQuery = usePosts(FILTERS[filterName].type);
-  const canPublish = hasPermission(person, 'publishNews') && person.seasonStatus === 'active';
+  const canPublish = useWritePermission('publishNews');
   const filterOptions = Object.keys(FILTERS)
     .filter((name) => hasPermission(person, FILTERS[name].permission))
     .map((name) => ({ value: name, label: t(`news.filters.${name}`) }));
@@ -54,14 +54,5 @@ function NewsFeed({ navigation }) {
         />
       ) : null}
     </ListScreen>
-  );
-}
-
-export function NewsScreen({ navigation }) {
-  const { t } = useTranslation();
-  return (
-    <SeasonLoader title={t('news.title')}>
-      {() => <NewsFeed navigation={navigation} />}
-    </SeasonLoader>
   );
 }

@@ -5,7 +5,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { AlertPermissionBanner } from '../../Alerts/components/AlertPermissionBanner';
 import { AdhanToggle } from '../../Alerts/components/AlertToggle';
 import { DayHeading } from '../../Schedule/components/DayHeading';
-import { SeasonLoader } from '../../Schedule/components/SeasonLoader';
+import { SeasonLoader } from '../../Seasons/components/SeasonLoader';
 import { NextPrayerCard } from '../components/NextPrayerCard';
 import { PrayerTimesCard } from '../components/PrayerTimesCard';
 import { usePrayerDay } from '../prayer.hooks';

@@ -6,6 +6,7 @@ import { Button } from '../../../components/forms/Button';
 import { Sheet } from '../../../components/layout/Sheet';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { ActivityRow } from './ActivityRow';
 import { DayHeading } from './DayHeading';
@@ -16,21 +17,22 @@ const LINKS = [
     permission: 'student',
     icon: 'hand-left-outline',
     labelKey: 'excuses.add',
-    isAvailable: (activity, now) => findExcuseRefusal(activity, now) === null,
+    isAvailable: ({ activity, now, isSeasonWritable }) =>
+      isSeasonWritable && findExcuseRefusal(activity, now) === null,
   },
   {
     screenName: 'Roll',
     permission: 'takeAttendance',
     icon: 'checkbox-outline',
     labelKey: 'schedule.openRoll',
-    isAvailable: (activity) => activity.status === 'scheduled',
+    isAvailable: ({ activity }) => activity.status === 'scheduled',
   },
   {
     screenName: 'ActivityForm',
     permission: 'manageSchedule',
     icon: 'create-outline',
     labelKey: 'schedule.edit',
-    isAvailable: () => true,
+    isAvailable: ({ isSeasonWritable }) => isSeasonWritable,
   },
 ];
 
@@ -39,10 +41,13 @@ export function ActivitySheet({ activity, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const person = usePerson();
+  const isSeasonWritable = useIsSeasonWritable();
   const { getDay } = useFormatters();
   const now = useNow(MINUTE_MS);
   const links = LINKS.filter(
-    (link) => hasPermission(person, link.permission) && link.isAvailable(activity, now),
+    (link) =>
+      hasPermission(person, link.permission) &&
+      link.isAvailable({ activity, now, isSeasonWritable }),
   );
 
   function openScreen(screenName) {

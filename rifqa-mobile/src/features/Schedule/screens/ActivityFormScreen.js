@@ -14,11 +14,11 @@ import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { Card } from '../../../components/layout/Card';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
+import { SeasonLoader } from '../../Seasons/components/SeasonLoader';
 import { ActivityActions } from '../components/ActivityActions';
 import { ActivityTimeFields } from '../components/ActivityTimeFields';
 import { ActivityTimesPreview } from '../components/ActivityTimesPreview';
 import { RepeatFields } from '../components/RepeatFields';
-import { SeasonLoader } from '../components/SeasonLoader';
 import { useSaveActivity, useSchedule } from '../schedule.hooks';
 
 function ActivityForm({ title, season, activity }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReminderDate } from 'rifqa-core/Alerts';
 import { Button } from '../../../components/forms/Button';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { AlertPermissionBanner } from '../../Alerts/components/AlertPermissionBanner';
 import { ReminderToggle } from '../../Alerts/components/AlertToggle';
 import { ActivityRow } from '../components/ActivityRow';
@@ -11,7 +11,7 @@ import { Agenda } from '../components/Agenda';
 
 export function ScheduleScreen({ navigation }) {
   const { t } = useTranslation();
-  const canManageSchedule = usePermission('manageSchedule');
+  const canManageSchedule = useWritePermission('manageSchedule');
   const [selectedActivity, setSelectedActivity] = useState(null);
   const manageAction = {
     label: t('schedule.adminTitle'),

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 
 /** What staff see when nothing is on sale. */
 export function NoItemsMessage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManageStore = usePermission('manageStore');
+  const canManageStore = useWritePermission('manageStore');
   const addAction = {
     icon: 'add',
     label: t('storeAdmin.add'),

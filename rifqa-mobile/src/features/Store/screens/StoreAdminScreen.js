@@ -4,6 +4,7 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { ItemRow } from '../components/ItemRow';
 import { NoItemsMessage } from '../components/NoItemsMessage';
 import { useStoreItemsWithArchived } from '../store.hooks';
@@ -12,20 +13,19 @@ const TAB_NAMES = ['onSale', 'archived'];
 
 export function StoreAdminScreen({ navigation }) {
   const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
   const itemsQuery = useStoreItemsWithArchived();
   const [tabName, setTabName] = useState('onSale');
   const isArchiveTab = tabName === 'archived';
+  const openForm = (itemId) => navigation.navigate('StoreItemForm', { itemId });
 
   return (
     <ListScreen
       title={t('storeAdmin.title')}
       actions={
-        <IconButton
-          isPrimary
-          icon="add"
-          label={t('storeAdmin.add')}
-          onPress={() => navigation.navigate('StoreItemForm')}
-        />
+        isSeasonWritable ? (
+          <IconButton isPrimary icon="add" label={t('storeAdmin.add')} onPress={openForm} />
+        ) : null
       }
       query={itemsQuery}
       items={itemsQuery.data?.items.filter((item) => item.archived === isArchiveTab)}
@@ -41,10 +41,7 @@ export function StoreAdminScreen({ navigation }) {
         )
       }
       renderItem={(item) => (
-        <ItemRow
-          item={item}
-          onPress={() => navigation.navigate('StoreItemForm', { itemId: item.id })}
-        />
+        <ItemRow item={item} onPress={isSeasonWritable ? () => openForm(item.id) : null} />
       )}
     >
       <SegmentedTabs

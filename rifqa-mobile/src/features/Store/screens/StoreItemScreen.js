@@ -11,7 +11,9 @@ import { Card } from '../../../components/layout/Card';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
 import { Screen } from '../../../components/layout/Screen';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useWallet } from '../../Bank/bank.hooks';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { ItemImage } from '../components/ItemImage';
 import { PriceAndStock } from '../components/PriceAndStock';
 import { SummaryRow } from '../components/SummaryRow';
@@ -22,6 +24,7 @@ function ItemDetail({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCoins } = useFormatters();
+  const isSeasonWritable = useIsSeasonWritable();
   const { data: wallet } = useWallet();
   const [selectedQuantity, setSelectedQuantity] = useState(1);
   const { buyItem, isPending, isDisabled } = useBuyItem(item, {
@@ -38,7 +41,7 @@ function ItemDetail({ item }) {
 
   const footer = (
     <>
-      {isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       {shortfall > 0 && item.stock > 0 && !isPending ? (
         <Banner
           tone="coin"
@@ -57,7 +60,7 @@ function ItemDetail({ item }) {
   );
 
   return (
-    <Screen title={t('store.item')} footer={footer}>
+    <Screen title={t('store.item')} footer={isSeasonWritable ? footer : null}>
       <ItemImage url={item.imageUrl} className="aspect-[4/3] w-full rounded-dialog" />
       <View>
         <AppText role="heading" variant="title">
@@ -65,7 +68,7 @@ function ItemDetail({ item }) {
         </AppText>
         <PriceAndStock item={item} priceVariant="heading" />
       </View>
-      {item.stock > 0 ? (
+      {isSeasonWritable && item.stock > 0 ? (
         <Card className="gap-2">
           <View className="flex-row items-center justify-between">
             <AppText tone="muted">{t('store.quantity')}</AppText>

@@ -4,8 +4,9 @@ import { AppText } from '../../../components/display/AppText';
 import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
-import { usePermission, usePerson } from '../../../services/accountStore';
+import { usePerson } from '../../../services/accountStore';
 import { isolateLtr, useFormatters } from '../../../services/formatters';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { useUndoTeamPoints } from '../teams.hooks';
 import { TeamCrest } from './TeamCrest';
 
@@ -15,7 +16,7 @@ export function PointEntryRow({ entry, now }) {
   const person = usePerson();
   const undoPoints = useUndoTeamPoints(entry.id);
   const isUndoable =
-    usePermission('addTeamPoints') &&
+    useWritePermission('addTeamPoints') &&
     canUndo({ person, byId: entry.by, createdAt: entry.at, now, timezone });
 
   async function confirmUndo() {

@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
 import { Sheet } from '../../../components/layout/Sheet';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { PointEntryRow } from '../components/PointEntryRow';
 import { Standings } from '../components/Standings';
@@ -21,7 +21,7 @@ export function RankingScreen() {
   const entriesQuery = usePointEntries();
   const [isAdding, setIsAdding] = useState(false);
   const closeSheet = () => setIsAdding(false);
-  const addAction = usePermission('addTeamPoints')
+  const addAction = useWritePermission('addTeamPoints')
     ? { icon: 'add', label: t('teams.addPoints'), onPress: () => setIsAdding(true) }
     : null;
 

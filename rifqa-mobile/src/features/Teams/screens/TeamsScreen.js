@@ -4,30 +4,29 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { TeamCrest } from '../components/TeamCrest';
 import { useTeams } from '../teams.hooks';
 
 export function TeamsScreen({ navigation }) {
   const { t } = useTranslation();
   const { formatPoints } = useFormatters();
+  const isSeasonWritable = useIsSeasonWritable();
   const teamsQuery = useTeams();
-  const addAction = {
-    icon: 'add',
-    label: t('teams.add'),
-    onPress: () => navigation.navigate('TeamForm'),
-  };
+  const openForm = (teamId) => navigation.navigate('TeamForm', { teamId });
+  const addAction = { icon: 'add', label: t('teams.add'), onPress: openForm };
 
   return (
     <ListScreen
       title={t('teams.title')}
-      actions={<IconButton isPrimary {...addAction} />}
+      actions={isSeasonWritable ? <IconButton isPrimary {...addAction} /> : null}
       query={teamsQuery}
       empty={
         <StateMessage
           icon="flag-outline"
           title={t('teams.emptyTitle')}
           message={t('teams.emptyMessage')}
-          action={addAction}
+          action={isSeasonWritable ? addAction : null}
         />
       }
       renderItem={(team) => (
@@ -35,7 +34,7 @@ export function TeamsScreen({ navigation }) {
           title={team.name}
           subtitle={formatPoints(team.points)}
           leading={<TeamCrest color={team.color} />}
-          onPress={() => navigation.navigate('TeamForm', { teamId: team.id })}
+          onPress={isSeasonWritable ? () => openForm(team.id) : null}
         />
       )}
     />

@@ -2,11 +2,11 @@ import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { violationSchema } from 'rifqa-core/Violations';
-import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/forms/fields';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { confirmCharge } from '../../Counter/confirmCharge';
 import { useFineFormatter, useRecordViolation, useViolationTypes } from '../violations.hooks';
 
@@ -47,7 +47,7 @@ export function ViolationForm({ student, isLive, onDone }) {
 
   return (
     <View className="gap-4">
-      {isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       <PillGroup
         label={t('violations.usualTypes')}
         options={suggestedTypes.map(({ name }) => ({ value: name, label: name }))}

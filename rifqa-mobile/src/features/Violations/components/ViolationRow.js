@@ -10,6 +10,7 @@ import { Button } from '../../../components/forms/Button';
 import { ListRow } from '../../../components/layout/ListRow';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { useFineFormatter, useUndoViolation } from '../violations.hooks';
 
@@ -53,7 +54,8 @@ export function ViolationRow({ violation, showsStudent = false, onPress }) {
   const now = useNow(MINUTE_MS);
   const { formatDateTime, timezone } = useFormatters();
   const formatFine = useFineFormatter();
-  const isUndoable = !findViolationUndoRefusal({ person, violation, now, timezone });
+  const isUndoable =
+    useIsSeasonWritable() && !findViolationUndoRefusal({ person, violation, now, timezone });
   const tone = violation.undoneAt ? 'muted' : 'danger';
 
   return (

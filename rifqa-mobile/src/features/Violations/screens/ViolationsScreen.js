@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Sheet } from '../../../components/layout/Sheet';
 import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { StudentLookupSheet } from '../../Scan/components/StudentLookupSheet';
 import { ViolationForm } from '../components/ViolationForm';
@@ -29,7 +30,7 @@ function RecordViolationSheet({ onClose }) {
 
 export function ViolationsScreen({ navigation }) {
   const { t } = useTranslation();
-  const canRecord = usePermission('recordViolations');
+  const canRecord = useWritePermission('recordViolations');
   const canOpenProfile = usePermission('followUpStudents');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const recordAction = {
