@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { commonRefusals } from 'rifqa-core';
 import { addAccount, getAccount, useAccountStore } from '../src/services/accountStore';
@@ -73,6 +73,37 @@ describe('sign-out', () => {
     expect(server.findRequests('POST /auth/revoke').map((request) => request.body)).toEqual([
       { associationId: student.associationId, sessionId: student.sessionId },
     ]);
+  });
+});
+
+describe("a child's card on an admin's phone", () => {
+  const admin = buildPerson('admin', { id: '00000000-0000-4000-8000-0000000000b2' });
+  const tokens = { token: 'access-token', refreshToken: 'refresh-token' };
+  const getActiveAccountId = () => useAccountStore.getState().activeAccountId;
+
+  async function renderSharedPhone() {
+    const handlers = { 'POST /auth/staff': { person: admin, ...tokens } };
+    await renderApp({ person: student, path: 'settings', handlers });
+    act(() => {
+      useAccountStore.setState({ accounts: { [admin.id]: admin, [student.id]: student } });
+    });
+  }
+
+  test('switches to the admin only after the password', async () => {
+    await renderSharedPhone();
+    await pressControl(/Sign in to switch/);
+    expect(getActiveAccountId()).toBe(student.id);
+    await fillField('Email', 'admin@example.org');
+    await fillField('Password', 'a long password');
+    await pressControl('Sign in');
+    expect(getActiveAccountId()).toBe(admin.id);
+  });
+
+  test('signs out to the sign-in screen', async () => {
+    await renderSharedPhone();
+    await signOut();
+    expect(await screen.findByLabelText('Card code')).toBeOnTheScreen();
+    expect(getActiveAccountId()).toBeNull();
   });
 });
 

@@ -21,6 +21,13 @@ export const authFeature = {
       getComponent: () => require('./screens/AddCardScreen').AddCardScreen,
     },
     {
+      name: 'UnlockAccount',
+      path: 'settings/unlock',
+      titleKey: 'auth.unlock',
+      permission: 'signedIn',
+      getComponent: () => require('./screens/UnlockAccountScreen').UnlockAccountScreen,
+    },
+    {
       name: 'ResetPassword',
       path: 'reset-password',
       titleKey: 'auth.password.resetTitle',

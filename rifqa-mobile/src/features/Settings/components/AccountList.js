@@ -6,7 +6,12 @@ import { Button } from '../../../components/forms/Button';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Section } from '../../../components/layout/Section';
-import { switchAccount, useAccountStore, usePerson } from '../../../services/accountStore';
+import {
+  isLockedWhenInactive,
+  switchAccount,
+  useAccountStore,
+  usePerson,
+} from '../../../services/accountStore';
 import { useSignOut } from '../../Auth/auth.hooks';
 
 function AccountRow({ account, ...rowProps }) {
@@ -21,13 +26,45 @@ function AccountRow({ account, ...rowProps }) {
   );
 }
 
+function InactiveAccountRow({ account }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const signOut = useSignOut();
+  const isLocked = isLockedWhenInactive(account);
+
+  function openAccount() {
+    if (isLocked) navigation.navigate('UnlockAccount', { accountId: account.id });
+    else switchAccount(account.id);
+  }
+
+  return (
+    <AccountRow
+      account={account}
+      onPress={openAccount}
+      action={
+        <IconButton
+          icon="log-out-outline"
+          tone="danger"
+          label={t('settings.signOutAccount', { name: account.displayName })}
+          onPress={() => signOut(account)}
+        />
+      }
+    >
+      {isLocked ? (
+        <Tag tone="muted" icon="lock-closed" label={t('settings.unlock')} />
+      ) : (
+        <Tag tone="info" icon="swap-horizontal" label={t('settings.switch')} />
+      )}
+    </AccountRow>
+  );
+}
+
 /** The accounts that are signed in on this phone. Pressing another one switches to it. */
 export function AccountList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const person = usePerson();
   const accounts = useAccountStore((state) => state.accounts);
-  const signOut = useSignOut();
   const otherAccounts = Object.values(accounts).filter((account) => account.id !== person.id);
 
   return (
@@ -37,21 +74,7 @@ export function AccountList() {
         trailing={<Tag icon="checkmark" label={t('settings.inUse')} />}
       />
       {otherAccounts.map((account) => (
-        <AccountRow
-          key={account.id}
-          account={account}
-          onPress={() => switchAccount(account.id)}
-          action={
-            <IconButton
-              icon="log-out-outline"
-              tone="danger"
-              label={t('settings.signOutAccount', { name: account.displayName })}
-              onPress={() => signOut(account)}
-            />
-          }
-        >
-          <Tag tone="info" icon="swap-horizontal" label={t('settings.switch')} />
-        </AccountRow>
+        <InactiveAccountRow key={account.id} account={account} />
       ))}
       <Button
         isCompact
