@@ -122,10 +122,9 @@ export function usePhoneApprovals(options) {
 /** The mutation takes 'approved' or 'rejected'. */
 export function useDecidePhoneApproval(approvalId) {
   const { t } = useTranslation();
-  return useApiMutation(
-    (api, status) => api.post(`/phone-approvals/${approvalId}/decision`, { status }),
-    { onSuccess: (_decision, status) => showToast(t(`auth.phone.${status}`)) },
-  );
+  return useApiMutation((api, body) => api.post(`/phone-approvals/${approvalId}/decision`, body), {
+    onSuccess: (_decision, { status }) => showToast(t(`auth.phone.${status}`)),
+  });
 }
 
 /** Returns the channels ('mail', 'sms') through which the server can send. */

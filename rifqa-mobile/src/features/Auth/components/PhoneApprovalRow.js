@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { getApprovalNumber } from 'rifqa-core/Auth';
 import { AppText } from '../../../components/display/AppText';
 import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
-import { Tag } from '../../../components/display/Tag';
 import { Card } from '../../../components/layout/Card';
 import { useFormatters } from '../../../services/formatters';
 import { PhoneDecisionButtons } from './PhoneDecisionButtons';
@@ -18,10 +17,9 @@ export function PhoneApprovalRow({ approval }) {
         <View className="flex-1">
           <AppText variant="strong">{approval.displayName}</AppText>
           <AppText variant="caption" tone="muted">
-            {formatDateTime(approval.createdAt)}
+            {`${t(`roles.${approval.role}`)} · ${formatDateTime(approval.createdAt)}`}
           </AppText>
         </View>
-        <Tag tone="info" label={t(`roles.${approval.role}`)} />
       </View>
       <AppText variant="caption">
         {t('auth.phone.staffPrompt', { number: getApprovalNumber(approval.id) })}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { StateMessage } from '../../../components/feedback/StateMessage';
+import { FilterPills } from '../../../components/forms/FilterPills';
 import { IconButton } from '../../../components/forms/IconButton';
-import { PillGroup } from '../../../components/forms/PillGroup';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
@@ -81,19 +80,12 @@ export function CoinHistoryScreen({ navigation, route }) {
         {personId ? null : (
           <SegmentedTabs options={scopeOptions} value={scope} onChange={setScope} />
         )}
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          className="-mx-5"
-          contentContainerClassName="px-5"
-        >
-          <PillGroup
-            label={t('bank.history.kindFilter')}
-            options={kindOptions}
-            value={kind}
-            onChange={setKind}
-          />
-        </ScrollView>
+        <FilterPills
+          label={t('bank.history.kindFilter')}
+          options={kindOptions}
+          value={kind}
+          onChange={setKind}
+        />
       </ListScreen>
       {openTxn ? <TxnSheet txn={openTxn} onClose={() => setOpenTxnId(null)} /> : null}
       {isPickerOpen ? (

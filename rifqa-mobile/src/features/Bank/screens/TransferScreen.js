@@ -6,8 +6,8 @@ import { MAX_TRANSFER_COINS, quoteTransfer, transferAmountSchema } from 'rifqa-c
 import { Banner } from '../../../components/feedback/Banner';
 import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { QueryView } from '../../../components/feedback/QueryView';
-import { Button } from '../../../components/forms/Button';
 import { FormScreen } from '../../../components/forms/FormScreen';
+import { IconButton } from '../../../components/forms/IconButton';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SuggestedTextField } from '../../../components/forms/SuggestedTextField';
 import { Card } from '../../../components/layout/Card';
@@ -68,9 +68,8 @@ function TransferForm({ recipient, wallet, onChangeRecipient }) {
       <PersonRow
         person={recipient}
         action={
-          <Button
-            isCompact
-            variant="plain"
+          <IconButton
+            icon="create-outline"
             label={t('bank.transfer.change')}
             onPress={onChangeRecipient}
           />

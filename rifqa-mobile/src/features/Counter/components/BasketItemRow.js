@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { IconButton } from '../../../components/forms/IconButton';
 import { Stepper } from '../../../components/forms/Stepper';
 import { useFormatters } from '../../../services/formatters';
 import { ItemRow } from '../../Store/components/ItemRow';
 
-/** An item with an add button. Once it is in the basket, a stepper replaces button and stock. */
+/** An item with an add button. In the basket, its image and stock make room for a stepper. */
 export function BasketItemRow({ basket, item }) {
   const { t } = useTranslation();
   const { formatCoins } = useFormatters();
@@ -31,6 +32,7 @@ export function BasketItemRow({ basket, item }) {
   return (
     <ItemRow
       item={item}
+      leading={<View className="h-14 w-1 rounded-full bg-primary" />}
       action={
         <Stepper label={item.name} value={quantity} max={item.stock} onChange={setQuantity} />
       }

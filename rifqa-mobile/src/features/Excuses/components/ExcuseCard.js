@@ -28,13 +28,15 @@ export function ExcuseCard({ excuse, children }) {
         <View className="flex-1">
           {isOwn ? null : <AppText variant="strong">{excuse.personName}</AppText>}
           <AppText variant={isOwn ? 'strong' : 'caption'}>{excuse.activityTitle}</AppText>
-          <AppText variant="caption" tone="muted">
-            {formatStart(excuse.activityStartsAt)}
-          </AppText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+            <AppText variant="caption" tone="muted" className="shrink">
+              {formatStart(excuse.activityStartsAt)}
+            </AppText>
+            {isOwn || status !== 'pending' ? (
+              <Tag {...STATUS_STYLES[status]} label={t(`excuses.statuses.${status}`)} />
+            ) : null}
+          </View>
         </View>
-        {isOwn || status !== 'pending' ? (
-          <Tag {...STATUS_STYLES[status]} label={t(`excuses.statuses.${status}`)} />
-        ) : null}
       </View>
       <View className="rounded-field bg-background px-3.5 py-2.5">
         <AppText>{excuse.reason}</AppText>

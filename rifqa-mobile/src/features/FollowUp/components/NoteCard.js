@@ -42,32 +42,31 @@ export function NoteCard({ followUp, showsStudent = false }) {
         <Tag tone={isOpen ? 'info' : 'muted'} label={t(`followUp.status.${followUp.status}`)} />
       </View>
       <AppText>{followUp.note}</AppText>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <AppText variant="caption" tone="muted">
-            {followUp.supervisorName}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {formatDateTime(followUp.at)}
-          </AppText>
-        </View>
-        {isSeasonWritable ? (
-          <>
-            <Button
-              isCompact
-              variant="secondary"
-              label={t(isOpen ? 'followUp.close' : 'followUp.reopen')}
-              isBusy={toggleStatus.isPending}
-              onPress={toggleStatus.mutate}
-            />
-            <IconButton
-              icon="create-outline"
-              label={t('followUp.edit')}
-              onPress={() => navigation.navigate('FollowUpForm', { personId, followUpId })}
-            />
-          </>
-        ) : null}
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <AppText variant="caption" tone="muted" className="shrink">
+          {followUp.supervisorName}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {formatDateTime(followUp.at)}
+        </AppText>
       </View>
+      {isSeasonWritable ? (
+        <View className="flex-row gap-2">
+          <Button
+            isCompact
+            className="flex-1"
+            variant="secondary"
+            label={t(isOpen ? 'followUp.close' : 'followUp.reopen')}
+            isBusy={toggleStatus.isPending}
+            onPress={toggleStatus.mutate}
+          />
+          <IconButton
+            icon="create-outline"
+            label={t('followUp.edit')}
+            onPress={() => navigation.navigate('FollowUpForm', { personId, followUpId })}
+          />
+        </View>
+      ) : null}
     </Card>
   );
 }

@@ -32,7 +32,13 @@ export function GuestCodeCard({ guest }) {
   return (
     <Card className="gap-3">
       <View className="rounded-field border border-dashed border-primary/40 bg-primary-soft px-2 py-5">
-        <CodeText code={guest.code} variant="display" tone="primary" align="center" />
+        <CodeText
+          code={guest.code}
+          variant="display"
+          maxFontSizeMultiplier={1}
+          tone="primary"
+          align="center"
+        />
         <AppText variant="label" align="center">
           {t('guests.validUntil', { time })}
         </AppText>

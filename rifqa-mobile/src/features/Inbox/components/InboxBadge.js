@@ -10,7 +10,13 @@ export function InboxBadge() {
   if (!countText) return null;
   return (
     <View className="absolute -end-1 -top-1 min-w-[22px] rounded-full border-2 border-card bg-danger px-1">
-      <AppText variant="tag" tone="onPrimary" align="center" numberOfLines={1}>
+      <AppText
+        variant="tag"
+        tone="onPrimary"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         {countText}
       </AppText>
     </View>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { StateMessage } from '../../../components/feedback/StateMessage';
+import { FilterPills } from '../../../components/forms/FilterPills';
 import { IconButton } from '../../../components/forms/IconButton';
-import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
 import { usePermission } from '../../../services/accountStore';
@@ -84,7 +84,7 @@ export function InboxScreen({ navigation }) {
       }
     >
       {filterOptions.length > 1 ? (
-        <PillGroup
+        <FilterPills
           label={t('inbox.filter')}
           options={[{ value: null, label: t('common.all') }, ...filterOptions]}
           value={selectedSection?.kind ?? null}

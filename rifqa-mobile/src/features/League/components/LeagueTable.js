@@ -4,8 +4,17 @@ import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
 import { Card } from '../../../components/layout/Card';
 
-const COLUMNS = ['played', 'won', 'drawn', 'lost', 'goalsFor', 'goalsAgainst', 'points'];
-const CELL_CLASSES = 'w-[8.5%]';
+// Each width fits the column's Arabic heading, and two digits, at the largest text size.
+const COLUMN_WIDTH_CLASSES = {
+  played: 'w-[10.5%]',
+  won: 'w-[7%]',
+  drawn: 'w-[7%]',
+  lost: 'w-[7%]',
+  goalsFor: 'w-[7.5%]',
+  goalsAgainst: 'w-[10.5%]',
+  points: 'w-[11%]',
+};
+const COLUMNS = Object.keys(COLUMN_WIDTH_CLASSES);
 
 function StandingRow({ standing }) {
   const { t } = useTranslation();
@@ -15,7 +24,7 @@ function StandingRow({ standing }) {
       accessible
       role="listitem"
       aria-label={t('league.standingSummary', { replace: standing })}
-      className={`min-h-12 flex-row items-center border-t border-border px-3 py-1.5 ${isLeader ? 'bg-primary-soft' : 'bg-card'}`}
+      className={`min-h-12 flex-row items-center border-t border-border py-1.5 pe-1.5 ps-2.5 ${isLeader ? 'bg-primary-soft' : 'bg-card'}`}
     >
       <View className="flex-1 flex-row items-center gap-1.5">
         <AppText variant="label" tone="muted">
@@ -30,7 +39,7 @@ function StandingRow({ standing }) {
         <AppText
           key={column}
           align="center"
-          className={CELL_CLASSES}
+          className={COLUMN_WIDTH_CLASSES[column]}
           variant={column === 'points' ? 'strong' : 'caption'}
           tone={column === 'points' ? 'primary' : 'text'}
         >
@@ -46,7 +55,7 @@ export function LeagueTable({ standings }) {
   return (
     <View className="gap-2">
       <Card isPadded={false}>
-        <View aria-hidden className="flex-row items-center px-3 py-2.5">
+        <View aria-hidden className="flex-row items-center py-2.5 pe-1.5 ps-2.5">
           <AppText variant="tag" tone="muted" className="flex-1">
             {t('league.team')}
           </AppText>
@@ -58,7 +67,7 @@ export function LeagueTable({ standings }) {
               align="center"
               numberOfLines={1}
               adjustsFontSizeToFit
-              className={CELL_CLASSES}
+              className={COLUMN_WIDTH_CLASSES[column]}
             >
               {t(`league.columns.${column}`)}
             </AppText>

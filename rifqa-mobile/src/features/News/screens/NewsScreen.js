@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from 'rifqa-core';
 import { StateMessage } from '../../../components/feedback/StateMessage';
+import { FilterPills } from '../../../components/forms/FilterPills';
 import { IconButton } from '../../../components/forms/IconButton';
-import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
 import { useWritePermission } from '../../../services/seasonStatus';
@@ -46,7 +46,7 @@ export function NewsScreen({ navigation }) {
       )}
     >
       {filterOptions.length > 1 ? (
-        <PillGroup
+        <FilterPills
           label={t('news.type')}
           options={filterOptions}
           value={filterName}

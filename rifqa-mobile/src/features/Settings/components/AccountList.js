@@ -69,10 +69,9 @@ export function AccountList() {
 
   return (
     <Section title={t('settings.cards')}>
-      <AccountRow
-        account={person}
-        trailing={<Tag icon="checkmark" label={t('settings.inUse')} />}
-      />
+      <AccountRow account={person}>
+        <Tag icon="checkmark" label={t('settings.inUse')} />
+      </AccountRow>
       {otherAccounts.map((account) => (
         <InactiveAccountRow key={account.id} account={account} />
       ))}

@@ -4,6 +4,7 @@ import { describeOrder } from 'rifqa-core/Store';
 import { AppText } from '../../../components/display/AppText';
 import { CodeText } from '../../../components/display/CodeText';
 import { IconBadge } from '../../../components/display/IconBadge';
+import { SummaryRow } from '../../../components/display/SummaryRow';
 import { Button } from '../../../components/forms/Button';
 import { Card } from '../../../components/layout/Card';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
@@ -13,7 +14,6 @@ import { useFormatters } from '../../../services/formatters';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { HandOverButton } from '../components/HandOverButton';
 import { ItemImage } from '../components/ItemImage';
-import { SummaryRow } from '../components/SummaryRow';
 import { useCancelOrder } from '../orderActions';
 import { ORDER_STATUS_STYLES } from '../orderStatusStyles';
 import { useOrder } from '../store.hooks';
@@ -38,6 +38,7 @@ function OrderStatusCard({ order, hint }) {
         <CodeText
           code={order.code}
           variant="display"
+          maxFontSizeMultiplier={1}
           tone={isPending ? 'primary' : 'muted'}
           align="center"
         />

@@ -4,9 +4,9 @@ import { normalizeCode } from 'rifqa-core';
 import { ORDER_STATUSES } from 'rifqa-core/Store';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
+import { FilterPills } from '../../../components/forms/FilterPills';
 import { IconButton } from '../../../components/forms/IconButton';
 import { SearchInput } from '../../../components/forms/Input';
-import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useDebouncedValue } from '../../../services/time.hooks';
 import { PersonRow } from '../../Participants/components/PersonRow';
@@ -83,7 +83,7 @@ export function OrdersScreen() {
           />
         )}
         {search ? null : (
-          <PillGroup
+          <FilterPills
             label={t('orders.filterLabel')}
             options={ORDER_STATUSES.map((value) => ({
               value,

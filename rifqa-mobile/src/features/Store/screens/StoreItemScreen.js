@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { calculateTotalCoins } from 'rifqa-core/Store';
 import { AppText } from '../../../components/display/AppText';
+import { SummaryRow } from '../../../components/display/SummaryRow';
 import { Banner } from '../../../components/feedback/Banner';
 import { Button } from '../../../components/forms/Button';
 import { Stepper } from '../../../components/forms/Stepper';
@@ -16,7 +17,6 @@ import { useWallet } from '../../Bank/bank.hooks';
 import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { ItemImage } from '../components/ItemImage';
 import { PriceAndStock } from '../components/PriceAndStock';
-import { SummaryRow } from '../components/SummaryRow';
 import { useBuyItem } from '../orderActions';
 import { useStoreItems } from '../store.hooks';
 
@@ -61,7 +61,9 @@ function ItemDetail({ item }) {
 
   return (
     <Screen title={t('store.item')} footer={isSeasonWritable ? footer : null}>
-      <ItemImage url={item.imageUrl} className="aspect-[4/3] w-full rounded-dialog" />
+      <View className="w-full max-w-md self-center">
+        <ItemImage url={item.imageUrl} className="aspect-[4/3] w-full rounded-dialog" />
+      </View>
       <View>
         <AppText role="heading" variant="title">
           {item.name}

@@ -22,7 +22,7 @@ export function PointEntryRow({ entry, now }) {
   async function confirmUndo() {
     const isConfirmed = await confirmAction({
       title: t('teams.undoTitle'),
-      message: `${entry.teamName} · ${formatPoints(entry.points)}`,
+      message: `${entry.teamName}\n${formatPoints(entry.points)}`,
       confirmLabel: t('teams.undo'),
       icon: 'arrow-undo',
       tone: 'danger',

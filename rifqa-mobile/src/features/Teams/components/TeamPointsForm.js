@@ -6,6 +6,7 @@ import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { useFormatters } from '../../../services/formatters';
 import { useMoneyAction } from '../../../services/moneyAction';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { TeamField } from './TeamField';
 
 const USUAL_POINTS = ['5', '10', '20', '50'];
@@ -29,6 +30,7 @@ export function TeamPointsForm({ teamId, onDone }) {
 
   return (
     <View className="gap-4">
+      <MoneyOfflineBanner />
       <TeamField form={form} name="teamId" label={t('teams.team')} />
       <SuggestedTextField
         form={form}

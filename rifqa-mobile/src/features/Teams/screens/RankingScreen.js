@@ -5,6 +5,7 @@ import { QueryView } from '../../../components/feedback/QueryView';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
 import { Sheet } from '../../../components/layout/Sheet';
 import { useWritePermission } from '../../../services/seasonStatus';
@@ -25,6 +26,13 @@ export function RankingScreen() {
     ? { icon: 'add', label: t('teams.addPoints'), onPress: () => setIsAdding(true) }
     : null;
 
+  if (!teamsQuery.data) {
+    return (
+      <Screen title={t('teams.ranking')}>
+        <QueryView query={teamsQuery} />
+      </Screen>
+    );
+  }
   return (
     <>
       <ListScreen
@@ -42,7 +50,7 @@ export function RankingScreen() {
         }
         renderItem={(entry) => <PointEntryRow entry={entry} now={now} />}
       >
-        <QueryView query={teamsQuery}>{({ items }) => <Standings teams={items} />}</QueryView>
+        <Standings teams={teamsQuery.data.items} />
         <Section title={t('teams.latestPoints')} />
       </ListScreen>
       {isAdding ? (

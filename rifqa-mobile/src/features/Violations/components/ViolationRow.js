@@ -77,7 +77,10 @@ export function ViolationRow({ violation, showsStudent = false, onPress }) {
         {formatFine(violation)}
       </AppText>
       <AppText variant="caption" tone="muted">
-        {`${formatDateTime(violation.at)} · ${violation.byName}`}
+        {formatDateTime(violation.at)}
+      </AppText>
+      <AppText variant="caption" tone="muted" numberOfLines={1}>
+        {violation.byName}
       </AppText>
     </ListRow>
   );
