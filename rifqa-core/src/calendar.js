@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { IslamicUmalquraCalendar, parseDate, toCalendar } from '@internationalized/date';
 
 // A "day" is a YYYY-MM-DD string. An "instant" is a Date, an ISO 8601 string or epoch milliseconds.
@@ -10,6 +10,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Hermes's Intl time zones are slow and unreliable. Saudi time has no daylight saving, so it needs none.
+const DEFAULT_OFFSET_MS = 3 * HOUR_MS;
+
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Returns a Date whose getters read the wall clock of `timezone`. */
@@ -17,22 +20,32 @@ export function toZonedDate(instant, timezone) {
   return new TZDate(new Date(instant).getTime(), timezone);
 }
 
+/** Returns a Date whose UTC getters read the wall clock of `timezone`. */
+function toWallClock(instant, timezone) {
+  const date = new Date(instant);
+  const offsetMs =
+    timezone === DEFAULT_TIMEZONE ? DEFAULT_OFFSET_MS : tzOffset(timezone, date) * MINUTE_MS;
+  return new Date(date.getTime() + offsetMs);
+}
+
 export function getDayInZone(instant, timezone) {
-  const date = toZonedDate(instant, timezone);
-  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
+  const date = toWallClock(instant, timezone);
+  return `${date.getUTCFullYear()}-${padTwoDigits(date.getUTCMonth() + 1)}-${padTwoDigits(date.getUTCDate())}`;
 }
 
 /** Returns the wall-clock time as HH:mm. */
 export function getTimeInZone(instant, timezone) {
-  const date = toZonedDate(instant, timezone);
-  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
+  const date = toWallClock(instant, timezone);
+  return `${padTwoDigits(date.getUTCHours())}:${padTwoDigits(date.getUTCMinutes())}`;
 }
 
 /** Returns the instant at which the wall clock of `timezone` shows `day` and `time` (HH:mm). */
 export function getInstantInZone(day, time, timezone) {
   const [year, month, dayOfMonth] = day.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, dayOfMonth, hours, minutes, timezone).getTime());
+  const fields = [year, month - 1, dayOfMonth, hours, minutes];
+  if (timezone === DEFAULT_TIMEZONE) return new Date(Date.UTC(...fields) - DEFAULT_OFFSET_MS);
+  return new Date(new TZDate(...fields, timezone).getTime());
 }
 
 export function addCalendarDays(day, dayCount) {

@@ -1,6 +1,6 @@
 /** Omits the look-alikes 0/O/Q, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
-export const CODE_ALPHABET = '34679ACDEFGHJKMNPRTUWXY';
-export const CARD_CODE_LENGTH = 8;
+const CODE_ALPHABET = '34679ACDEFGHJKMNPRTUWXY';
+const CARD_CODE_LENGTH = 8;
 const CARD_NUMBER_PATTERN = /^\d{8}$/;
 
 /**

@@ -1,6 +1,6 @@
 // Field schemas shared by forms and routes. Each accepts both typed text and the JSON value.
 import { z } from 'zod';
-import { normalizeCode, normalizeDigits, normalizeLine } from './text.js';
+import { HEX_COLOR_PATTERN, normalizeCode, normalizeDigits, normalizeLine } from './text.js';
 
 export const MAX_COIN_AMOUNT = 1_000_000;
 
@@ -71,7 +71,7 @@ export const codeField = () => preprocessText(normalizeCode, storableString(64))
 export const emailField = () =>
   preprocessText((text) => normalizeLine(text).toLowerCase(), z.email().max(254));
 
-export const colorField = () => z.string().regex(/^#[0-9a-fA-F]{6}$/);
+export const colorField = () => z.string().regex(HEX_COLOR_PATTERN);
 
 /** Accepts JSON booleans and the "true" and "false" of query strings and multipart forms. */
 export const booleanField = () => z.union([z.boolean(), z.stringbool()]);

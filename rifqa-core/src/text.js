@@ -2,6 +2,8 @@ const ARABIC_INDIC_ZERO = 0x0660;
 const PERSIAN_ZERO = 0x06f0;
 const DIRECTION_MARKS = /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 
+export const HEX_COLOR_PATTERN = /^#[0-9a-fA-F]{6}$/;
+
 /** Replaces Arabic-Indic and Persian digits with ASCII digits. */
 export function normalizeDigits(text) {
   return text

@@ -1,4 +1,4 @@
-import { colorField } from '../../fields.js';
+import { HEX_COLOR_PATTERN } from '../../text.js';
 
 /** The meaning of each index of an avatar's `colors`. */
 export const AVATAR_COLOR_SLOTS = ['outfit', 'accent', 'skin', 'background'];
@@ -85,7 +85,7 @@ export const FIXED_AVATAR_COLORS = {
   light: '#6FF2E0',
 };
 
-const colorSchema = colorField();
+const isHexColor = (value) => typeof value === 'string' && HEX_COLOR_PATTERN.test(value);
 
 /** Maps each slot to its colour. A missing or malformed colour becomes the model's default. */
 export function resolveAvatarColors({ model, colors }) {
@@ -93,7 +93,7 @@ export function resolveAvatarColors({ model, colors }) {
   return Object.fromEntries(
     AVATAR_COLOR_SLOTS.map((slot, index) => [
       slot,
-      colorSchema.safeParse(colors?.[index]).data ?? defaultColors[index],
+      isHexColor(colors?.[index]) ? colors[index] : defaultColors[index],
     ]),
   );
 }

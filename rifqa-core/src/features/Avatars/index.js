@@ -1,4 +1,5 @@
 export * from './avatars.catalog.js';
-export * from './avatars.schemas.js';
+// The app imports this module at launch, when `export *` would also evaluate zod.
+export { avatarSchema } from './avatars.schemas.js';
 export * from './colorMixing.js';
 export * from './portraits.js';

@@ -13,7 +13,7 @@ import {
 } from '../../fields.js';
 
 export const MAX_TRANSFER_COINS = 500;
-export const TXN_KINDS = ['salary', 'grant', 'purchase', 'transfer', 'counter', 'fine', 'refund'];
+const TXN_KINDS = ['salary', 'grant', 'purchase', 'transfer', 'counter', 'fine', 'refund'];
 
 export const transferAmountSchema = z.object({ amount: integerField(1, MAX_TRANSFER_COINS) });
 

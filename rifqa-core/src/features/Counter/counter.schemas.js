@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idField } from '../../fields.js';
 import { purchaseLineSchema } from '../Store/index.js';
 
-export const MAX_SALE_LINES = 50;
+const MAX_SALE_LINES = 50;
 
 export const counterSaleSchema = z.object({
   personId: idField(),

@@ -12,7 +12,7 @@ import {
   optionalField,
 } from '../../fields.js';
 
-const TIMEZONE_PATTERN = /^(UTC|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/;
+const TIMEZONE_PATTERN = /^(UTC|Etc\/GMT[+-](\d|1[0-2])|[A-Za-z]+(\/[A-Za-z_-]+){1,2})$/;
 
 const isKnownTimezone = (name) =>
   TIMEZONE_PATTERN.test(name) && !Number.isNaN(toZonedDate(0, name).getHours());

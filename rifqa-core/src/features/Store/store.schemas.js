@@ -11,7 +11,7 @@ import {
   pageQuerySchema,
 } from '../../fields.js';
 
-export const MAX_STOCK = 1_000_000;
+const MAX_STOCK = 1_000_000;
 export const ORDER_CODE_LENGTH = 6;
 export const ORDER_STATUSES = ['pending', 'collected', 'cancelled'];
 
