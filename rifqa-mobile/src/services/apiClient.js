@@ -34,6 +34,7 @@ export function createApiClient({ baseUrl, adapter }) {
   const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
   const pendingRefreshes = new Map();
   let installIdPromise;
+  let pendingHealthCheck = null;
   let isRevoking = false;
 
   async function sendRequest(config, token) {
@@ -153,8 +154,12 @@ export function createApiClient({ baseUrl, adapter }) {
     };
   }
 
-  /** Updates the online state. It never rejects. */
-  const checkHealth = () => sendRequest({ url: '/health' }).catch(() => null);
+  /** Updates the online state. Parallel calls share one request. It never rejects. */
+  async function checkHealth() {
+    pendingHealthCheck ??= Promise.allSettled([sendRequest({ url: '/health' })]);
+    await pendingHealthCheck;
+    pendingHealthCheck = null;
+  }
 
   return { baseUrl, forAccount, checkHealth, signOut };
 }

@@ -67,7 +67,11 @@ export function AlertSync() {
   const hasHydrated = useHasHydrated(useAlertStore);
   const [hasLaunched, setHasLaunched] = useState(false);
 
-  useEffect(() => syncAlertsOnChange(notifier), [notifier]);
+  // Hydration counts as a change, and would schedule every alert before the first screen is drawn.
+  useEffect(
+    () => (hasHydrated ? syncAlertsOnChange(notifier) : undefined),
+    [notifier, hasHydrated],
+  );
   useEffect(() => {
     const timer = setTimeout(() => setHasLaunched(true), LAUNCH_DELAY_MS);
     return () => clearTimeout(timer);
