@@ -25,7 +25,7 @@ export function createFormatters(language, timezone) {
     format(parseISO(isoText), pattern, { locale: DATE_LOCALES[language] });
   const getDay = (instant) => getDayInZone(instant, timezone);
   const formatDay = (day, pattern = 'd MMMM yyyy') => formatLocal(day, pattern);
-  const formatClockTime = (time) => formatLocal(`${REFERENCE_DAY}T${time}`, 'h:mm a');
+  const formatClockTime = (time) => formatLocal(`${REFERENCE_DAY}T${time}`, t('dates.timePattern'));
   const formatTime = (instant) => formatClockTime(getTimeInZone(instant, timezone));
 
   return {

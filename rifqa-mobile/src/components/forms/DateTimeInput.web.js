@@ -18,6 +18,8 @@ export function DateTimeInput({ mode, label, value, onChange, hasError }) {
           flex: 1,
           minWidth: 0,
           height: 50,
+          // The browser's own picker icon needs the room in a half-width field.
+          marginInline: -8,
           fontFamily,
           fontSize,
           color: colors.text,

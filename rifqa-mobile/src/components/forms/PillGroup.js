@@ -8,7 +8,7 @@ export function Pill({ label, dotColor, isSelected, role = 'radio', onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-2 rounded-full border px-4 py-1.5 active:opacity-70 ${isSelected ? 'border-primary bg-primary' : 'border-border bg-card'}`}
     >
       {dotColor ? (
         <View
