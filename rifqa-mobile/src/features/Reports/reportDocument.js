@@ -1,5 +1,6 @@
 import { html, trustHtml } from 'rifqa-core';
 import { BRAND_COLORS, renderBrandMarkSvg } from 'rifqa-core/Brand';
+import { LEDGER_DIRECTIONS } from 'rifqa-core/Finance';
 import { translateCityName } from 'rifqa-core/Seasons';
 import { createFormatters } from '../../services/formatters';
 import { i18n } from '../../services/i18n';
@@ -101,23 +102,25 @@ function renderFinance(locale, { finance }) {
     t(`finance.funds.${total.fund}`),
     ...totalKeys.map((key) => formatRiyals(total[key])),
   ]);
-  const categoryRows = finance.categories.map(({ category, direction, amount }) => [
-    t(`finance.categories.${category}`),
-    ...['income', 'outgoing'].map((column) => (column === direction ? formatRiyals(amount) : null)),
-  ]);
+  const categoryTables = LEDGER_DIRECTIONS.map((direction) => {
+    const rows = finance.categories
+      .filter((total) => total.direction === direction)
+      .map(({ category, amount }) => [t(`finance.categories.${category}`), formatRiyals(amount)]);
+    return renderTable(locale, ['category', direction], rows);
+  });
   return [
     renderTiles(locale, finance, totalKeys, formatRiyals),
     renderTable(locale, ['fund', ...totalKeys], fundRows),
-    renderTable(locale, ['category', 'income', 'outgoing'], categoryRows),
+    ...categoryTables,
   ];
 }
 
 function renderCommittees(locale, { finance }) {
-  const rows = finance.committees.map(({ name, budgetMoney, spent, remaining }) => [
+  const rows = finance.committees.map(({ name, budgetMoney, spent, pending, remaining }) => [
     name,
-    ...[budgetMoney, spent, remaining].map(locale.formatRiyals),
+    ...[budgetMoney, spent, pending, remaining].map(locale.formatRiyals),
   ]);
-  return renderTable(locale, ['committee', 'budget', 'spent', 'remaining'], rows);
+  return renderTable(locale, ['committee', 'budget', 'spent', 'pending', 'remaining'], rows);
 }
 
 const SECTION_RENDERERS = {

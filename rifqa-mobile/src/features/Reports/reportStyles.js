@@ -20,7 +20,7 @@ export const REPORT_CSS = `
   .axis { display: flex; justify-content: space-between; }
   .axis, footer { color: ${colors.muted}; font-size: 9pt; }
   table { width: 100%; margin-bottom: 3mm; border-collapse: collapse; table-layout: fixed; }
-  th, td { padding: 1.8mm 3mm; border-bottom: 0.2mm solid ${colors.border}; text-align: end; }
+  th, td { padding: 1.4mm 3mm; border-bottom: 0.2mm solid ${colors.border}; text-align: end; }
   th { background: ${colors.primarySoft}; }
-  th:first-child, td:first-child { width: 36%; text-align: start; }
+  th:first-child, td:first-child { width: 26%; text-align: start; }
   footer { margin-top: 8mm; }`;
