@@ -1,6 +1,6 @@
 import { getDayInZone, getTimeInZone, prayerTimesOn } from 'rifqa-core';
 import { createAssociation } from '../dev/fixtures.js';
-import { clickControl, fillField, findText } from './support/actions.js';
+import { clickControl, clickDialogButton, fillField, findText } from './support/actions.js';
 import { expect, test } from './support/test.js';
 
 const JEDDAH = { lat: 21.49, lng: 39.186, timezone: 'Asia/Riyadh' };
@@ -62,4 +62,17 @@ test('an admin browses a past season and returns to the current one', async ({
   await clickControl(page, 'More', 'tab');
   await clickControl(page, 'Teams');
   await expect(findText(page, 'No teams yet')).toBeVisible();
+});
+
+test('between seasons, Overview leads to the draft that waits to start', async ({
+  server,
+  openApp,
+}) => {
+  const association = await createAssociation(server, { season: { status: 'closed' } });
+  await association.addSeason({ name: 'Summer', status: 'draft' });
+  const page = await openApp({ person: await association.addPerson('admin') });
+  await clickControl(page, 'Open Summer');
+  await clickControl(page, 'Start season');
+  await clickDialogButton(page, 'Start season');
+  await expect(findText(page, /^Active$/)).toBeVisible();
 });

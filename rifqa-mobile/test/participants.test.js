@@ -62,3 +62,20 @@ test('a card with its QR is laid out without a DOM or canvas', async () => {
   const { body } = await buildCardDocument('cards', holders, { t: i18n.t, language: 'en' });
   expect(String(body)).toMatch(/class="qr">\s*<svg/);
 });
+
+test('adding another person keeps the role and clears the name', async () => {
+  await renderApp({
+    person: buildPerson('admin'),
+    path: 'participants/edit',
+    handlers: {
+      'GET /teams': buildPage([]),
+      'POST /people': { ...STUDENT, role: 'supervisor', cardCode: 'ACDE3467' },
+    },
+  });
+  await fillField('Name', 'Majid');
+  await pressControl('Supervisor', 'radio');
+  await pressControl('Save');
+  await pressControl('Add another person');
+  expect(await screen.findByRole('radio', { name: 'Supervisor' })).toBeChecked();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});

@@ -6,6 +6,7 @@ export const allowanceFeature = {
       titleKey: 'allowance.title',
       icon: 'speedometer',
       permission: 'staff',
+      needsSeason: true,
       getComponent: () => require('./screens/AllowanceScreen').AllowanceScreen,
     },
     {
@@ -14,6 +15,7 @@ export const allowanceFeature = {
       titleKey: 'allowance.limits.title',
       icon: 'options',
       permission: 'manageLimits',
+      needsSeason: true,
       getComponent: () => require('./screens/LimitsScreen').LimitsScreen,
     },
     {
@@ -21,6 +23,7 @@ export const allowanceFeature = {
       path: 'limits/default',
       titleKey: 'allowance.limits.defaultTitle',
       permission: 'manageLimits',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/DefaultLimitsScreen').DefaultLimitsScreen,
     },
     {
@@ -28,6 +31,7 @@ export const allowanceFeature = {
       path: 'limits/supervisors/:personId',
       titleKey: 'allowance.limits.title',
       permission: 'manageLimits',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/SupervisorLimitsScreen').SupervisorLimitsScreen,
     },
   ],

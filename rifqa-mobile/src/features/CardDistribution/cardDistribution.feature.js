@@ -6,6 +6,8 @@ export const cardDistributionFeature = {
       titleKey: 'cardDistribution.title',
       icon: 'print',
       permission: 'managePeople',
+      needsActiveSeason: true,
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/PrintedCardsScreen').PrintedCardsScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const committeesFeature = {
       titleKey: 'committees.title',
       icon: 'briefcase',
       permission: 'manageTeams',
+      needsSeason: true,
       getComponent: () => require('./screens/CommitteesScreen').CommitteesScreen,
     },
     {
@@ -13,6 +14,7 @@ export const committeesFeature = {
       path: 'committees/edit/:committeeId?',
       titleKey: 'committees.title',
       permission: 'manageTeams',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/CommitteeFormScreen').CommitteeFormScreen,
     },
     {
@@ -35,6 +37,7 @@ export const committeesFeature = {
       path: 'expenses',
       titleKey: 'expenses.awaiting',
       permission: 'manageFinance',
+      needsSeason: true,
       getComponent: () => require('./screens/ExpensesScreen').ExpensesScreen,
     },
     {
@@ -42,6 +45,7 @@ export const committeesFeature = {
       path: 'expenses/new',
       titleKey: 'expenses.add',
       permission: 'committee',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/ExpenseFormScreen').ExpenseFormScreen,
     },
     {
@@ -57,6 +61,7 @@ export const committeesFeature = {
       titleKey: 'prizes.title',
       icon: 'gift',
       permission: 'grantCoins',
+      needsSeason: true,
       getComponent: () => require('./screens/PrizesScreen').PrizesScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const complianceFeature = {
       titleKey: 'compliance.title',
       icon: 'shield-checkmark',
       permission: 'manageCompliance',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/ComplianceScreen').ComplianceScreen,
     },
     {

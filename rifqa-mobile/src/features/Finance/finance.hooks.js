@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useApiList, useApiMutation, useApiQuery } from '../../services/api.hooks';
 import { useIdempotentUpload } from '../../services/idempotentUpload';
+import { useIsCurrentSeason } from '../Seasons/seasons.hooks';
 
 export function useFinanceSummary(period) {
   return useApiQuery('/finance/summary', { params: { period } });
@@ -12,6 +14,18 @@ export function useLedgerEntries(filter) {
 
 export function useLedgerEntry(entryId) {
   return useApiQuery(`/ledger-entries/${entryId}`);
+}
+
+/** Returns the props of a button that opens the entry form, or null while a past season is viewed. */
+export function useAddEntryAction() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const action = {
+    icon: 'add',
+    label: t('finance.add'),
+    onPress: () => navigation.navigate('LedgerEntryForm'),
+  };
+  return useIsCurrentSeason() ? action : null;
 }
 
 export function useAddLedgerEntry() {

@@ -6,6 +6,7 @@ export const governanceFeature = {
       titleKey: 'governance.title',
       icon: 'library',
       permission: 'manageGovernance',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/GovernanceScreen').GovernanceScreen,
     },
     {

@@ -6,6 +6,7 @@ export const permissionsFeature = {
       titleKey: 'permissions.title',
       icon: 'key',
       permission: 'managePermissions',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/PermissionsScreen').PermissionsScreen,
     },
     {

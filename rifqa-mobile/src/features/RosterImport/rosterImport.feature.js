@@ -6,6 +6,8 @@ export const rosterImportFeature = {
       titleKey: 'rosterImport.title',
       icon: 'cloud-upload',
       permission: 'managePeople',
+      needsActiveSeason: true,
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/RosterImportScreen').RosterImportScreen,
     },
   ],

@@ -6,6 +6,7 @@ export const seasonsFeature = {
       titleKey: 'seasons.title',
       icon: 'sunny',
       permission: 'manageSeasons',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/SeasonsScreen').SeasonsScreen,
     },
     {

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { usePerson } from '../../services/accountStore';
+import { useAccountStore, usePermission, usePerson } from '../../services/accountStore';
 import { useApiMutation, useApiQuery } from '../../services/api.hooks';
 
 /** Reads the caller's season. The query is disabled before the association's first season. */
@@ -8,8 +8,13 @@ export function useSeason() {
   return useApiQuery('/season', { enabled: usePerson().seasonId !== null });
 }
 
+/** Returns false while an admin browses a past season, when the API client refuses every write. */
+export function useIsCurrentSeason() {
+  return useAccountStore((state) => state.viewedSeason === null);
+}
+
 export function useSeasons() {
-  return useApiQuery('/seasons');
+  return useApiQuery('/seasons', { enabled: usePermission('manageSeasons') });
 }
 
 /** Creates a season when `seasonId` is undefined. It settles once the list holds the result. */

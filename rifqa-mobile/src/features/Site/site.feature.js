@@ -6,6 +6,7 @@ export const siteFeature = {
       titleKey: 'site.title',
       icon: 'globe',
       permission: 'manageSite',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/SiteScreen').SiteScreen,
     },
     {

@@ -3,11 +3,11 @@ import { Pressable, View } from 'react-native';
 import { grantSchema } from 'rifqa-core/Allowance';
 import { AppText } from '../../../components/display/AppText';
 import { Tag } from '../../../components/display/Tag';
-import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/forms/fields';
 import { submitForm, useSchemaForm } from '../../../components/forms/schemaForm';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { isolateLtr, useFormatters } from '../../../services/formatters';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { getRemaining, useAllowance, useGrantCoins } from '../allowance.hooks';
 
 const PRESET_AMOUNTS = [5, 10, 20, 50];
@@ -49,7 +49,7 @@ export function GrantCoinsForm({ student, onDone }) {
 
   return (
     <View className="gap-4">
-      {isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <AppText variant="label">{t('allowance.grant.presetHint')}</AppText>
         {allowance ? (

@@ -2,11 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { dailyLimitsSchema } from 'rifqa-core/Allowance';
 import { Banner } from '../../../components/feedback/Banner';
-import { QueryView } from '../../../components/feedback/QueryView';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
-import { Screen } from '../../../components/layout/Screen';
-import { useSeason } from '../../Seasons/seasons.hooks';
+import { SeasonLoader } from '../../Seasons/components/SeasonLoader';
 import { useSaveDefaultLimits } from '../allowance.hooks';
 import { DailyLimitFields } from '../components/DailyLimitFields';
 
@@ -35,11 +33,9 @@ function DefaultLimitsForm({ season }) {
 
 export function DefaultLimitsScreen() {
   const { t } = useTranslation();
-  const seasonQuery = useSeason();
-  if (seasonQuery.data) return <DefaultLimitsForm season={seasonQuery.data} />;
   return (
-    <Screen title={t('allowance.limits.defaultTitle')}>
-      <QueryView query={seasonQuery} />
-    </Screen>
+    <SeasonLoader title={t('allowance.limits.defaultTitle')}>
+      {(season) => <DefaultLimitsForm season={season} />}
+    </SeasonLoader>
   );
 }

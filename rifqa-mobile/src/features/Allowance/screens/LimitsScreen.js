@@ -8,9 +8,8 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
-import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
-import { NoSeasonBanner } from '../../Participants/components/NoSeasonBanner';
+import { useIsSeasonWritable, useWritePermission } from '../../../services/seasonStatus';
 import { useSeason } from '../../Seasons/seasons.hooks';
 import { useAllowances } from '../allowance.hooks';
 
@@ -65,9 +64,17 @@ function SupervisorRow({ allowance, onPress }) {
 export function LimitsScreen({ navigation }) {
   const { t } = useTranslation();
   const describeAmounts = useAmountsText();
-  const { seasonStatus } = usePerson();
+  const isSeasonWritable = useIsSeasonWritable();
+  const canAddPeople = useWritePermission('managePeople');
   const { data: season } = useSeason();
   const allowancesQuery = useAllowances();
+  const addSupervisorAction = {
+    icon: 'add',
+    label: t('overview.steps.supervisorCount'),
+    onPress: () => navigation.navigate('ParticipantForm', { role: 'supervisor' }),
+  };
+  const createEditHandler = (screenName, params) =>
+    isSeasonWritable ? () => navigation.navigate(screenName, params) : undefined;
 
   return (
     <ListScreen
@@ -76,7 +83,7 @@ export function LimitsScreen({ navigation }) {
       renderItem={(allowance) => (
         <SupervisorRow
           allowance={allowance}
-          onPress={() => navigation.navigate('SupervisorLimits', { personId: allowance.id })}
+          onPress={createEditHandler('SupervisorLimits', { personId: allowance.id })}
         />
       )}
       empty={
@@ -84,21 +91,17 @@ export function LimitsScreen({ navigation }) {
           icon="options-outline"
           title={t('allowance.limits.emptyTitle')}
           message={t('allowance.limits.emptyMessage')}
-          action={{
-            label: t('allowance.limits.openParticipants'),
-            onPress: () => navigation.popTo('Tabs', { screen: 'Participants' }),
-          }}
+          action={canAddPeople ? addSupervisorAction : null}
         />
       }
     >
-      {seasonStatus === 'active' ? null : <NoSeasonBanner />}
       {season ? (
         <>
           <ListRow
             title={t('allowance.limits.defaultTitle')}
             subtitle={describeAmounts('perDay', season.defaultCoinLimit, season.defaultPointLimit)}
             leading={<IconBadge icon="speedometer" />}
-            onPress={() => navigation.navigate('DefaultLimits')}
+            onPress={createEditHandler('DefaultLimits')}
           />
           <Section title={t('allowance.limits.supervisors')} />
         </>

@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '../../../components/display/Tag';
 import { Button } from '../../../components/forms/Button';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useDeliveryChannels } from '../../Auth/auth.hooks';
 import { usePrintCards, useSendCode } from '../cardDistribution.hooks';
 import { DELIVERY_STATUS_TONES } from '../deliveryStatuses';
 
-const BUTTON_PROPS = { isCompact: true, variant: 'secondary', className: 'grow basis-2/5' };
+const BUTTON_PROPS = { isCompact: true, variant: 'secondary', className: 'min-w-[45%] grow' };
 
 function SendButton({ person, channel }) {
   const { t } = useTranslation();
@@ -40,6 +41,7 @@ function PrintButton({ person, kind }) {
 export function PersonDeliveryActions({ person }) {
   const { t } = useTranslation();
   const channels = useDeliveryChannels();
+  const isPrintable = useIsSeasonWritable() && person.seasonId !== null;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -49,8 +51,8 @@ export function PersonDeliveryActions({ person }) {
         {channels.includes('sms') && person.phone ? (
           <SendButton person={person} channel="sms" />
         ) : null}
-        {person.seasonId ? <PrintButton person={person} kind="cards" /> : null}
-        {person.seasonId ? <PrintButton person={person} kind="slips" /> : null}
+        {isPrintable ? <PrintButton person={person} kind="cards" /> : null}
+        {isPrintable ? <PrintButton person={person} kind="slips" /> : null}
       </View>
       {Object.entries(person.deliveryStatuses).map(([channel, status]) => (
         <Tag

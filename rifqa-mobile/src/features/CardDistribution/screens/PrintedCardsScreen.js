@@ -6,8 +6,6 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { FieldFrame } from '../../../components/forms/FormField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { Screen } from '../../../components/layout/Screen';
-import { usePerson } from '../../../services/accountStore';
-import { NoSeasonBanner } from '../../Participants/components/NoSeasonBanner';
 import { PeoplePickerSheet } from '../../Participants/components/PeoplePickerSheet';
 import { useTeamOptions } from '../../Participants/personOptions';
 import { useDeliveryProgress } from '../cardDistribution.hooks';
@@ -49,7 +47,7 @@ function AudienceActions({ audience }) {
   );
 }
 
-function CardDistribution() {
+export function PrintedCardsScreen() {
   const { t } = useTranslation();
   const [choice, setChoice] = useState('everyone');
   const [chosenPeople, setChosenPeople] = useState([]);
@@ -71,7 +69,7 @@ function CardDistribution() {
   }
 
   return (
-    <>
+    <Screen title={t('cardDistribution.title')}>
       <FieldFrame label={t('cardDistribution.audience')}>
         <PillGroup
           label={t('cardDistribution.audience')}
@@ -90,16 +88,6 @@ function CardDistribution() {
           onClose={() => setIsPickerOpen(false)}
         />
       ) : null}
-    </>
-  );
-}
-
-export function PrintedCardsScreen() {
-  const { t } = useTranslation();
-  const { seasonStatus } = usePerson();
-  return (
-    <Screen title={t('cardDistribution.title')}>
-      {seasonStatus === 'active' ? <CardDistribution /> : <NoSeasonBanner />}
     </Screen>
   );
 }

@@ -23,17 +23,17 @@ export function CommitteeRow({ committee }) {
     >
       <View className="flex-row items-center gap-3">
         <IconBadge icon="briefcase" />
-        <View className="flex-1">
-          <AppText variant="strong">{committee.name}</AppText>
-          <AppText variant="caption" tone="muted">
-            {t('committees.spentOfBudget', {
-              spent: formatRiyals(spent),
-              budget: formatRiyals(budgetMoney),
-            })}
-          </AppText>
-        </View>
+        <AppText variant="strong" className="flex-1">
+          {committee.name}
+        </AppText>
         <Icon name="chevron-forward" tone="muted" size={18} />
       </View>
+      <AppText variant="caption" tone="muted">
+        {t('committees.spentOfBudget', {
+          spent: formatRiyals(spent),
+          budget: formatRiyals(budgetMoney),
+        })}
+      </AppText>
       <ProgressBar
         label={t('committees.spent')}
         value={toHalalas(spent)}

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/display/AppText';
 import { Tag } from '../../../components/display/Tag';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { showToast } from '../../../services/toast';
 import { PeoplePickerSheet } from '../../Participants/components/PeoplePickerSheet';
 import { PersonRow } from '../../Participants/components/PersonRow';
@@ -35,7 +35,7 @@ function AddMembersSheet({ committeeId, onClose }) {
 
 export function MemberList({ committee }) {
   const { t } = useTranslation();
-  const canManage = usePermission('manageTeams');
+  const canManage = useWritePermission('manageTeams');
   const [isAdding, setIsAdding] = useState(false);
   const [selectedMember, setSelectedMember] = useState(null);
 
@@ -52,13 +52,15 @@ export function MemberList({ committee }) {
         <PersonRow
           key={member.id}
           person={member}
-          trailing={
-            member.committeeRole === 'treasurer' ? (
-              <Tag tone="coin" icon="key" label={t('committees.treasurer')} />
-            ) : null
-          }
+
           onPress={canManage ? () => setSelectedMember(member) : undefined}
-        />
+        >
+          {member.committeeRole === 'treasurer' ? (
+            <View className="mt-1.5">
+              <Tag tone="coin" icon="key" label={t('committees.treasurer')} />
+            </View>
+          ) : null}
+        </PersonRow>
       ))}
       {canManage ? (
         <>

@@ -6,8 +6,8 @@ import { IconBadge } from '../../../components/display/IconBadge';
 import { ProgressBar } from '../../../components/display/ProgressBar';
 import { Button } from '../../../components/forms/Button';
 import { Card } from '../../../components/layout/Card';
-import { usePermission } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { PersonPickerSheet } from '../../Participants/components/PersonPickerSheet';
 import { PrizeSheet } from './PrizeSheet';
 
@@ -15,7 +15,7 @@ import { PrizeSheet } from './PrizeSheet';
 export function PrizeBudgetCard({ title, budget }) {
   const { t } = useTranslation();
   const { formatCoins, formatInteger } = useFormatters();
-  const canPay = usePermission('grantCoins');
+  const canPay = useWritePermission('grantCoins');
   const [isPaying, setIsPaying] = useState(false);
   const [student, setStudent] = useState(null);
 
@@ -37,15 +37,6 @@ export function PrizeBudgetCard({ title, budget }) {
             })}
           </AppText>
         </View>
-        {canPay ? (
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('prizes.pay')}
-            disabled={budget.coinsRemaining === 0}
-            onPress={() => setIsPaying(true)}
-          />
-        ) : null}
       </View>
       <ProgressBar
         label={title}
@@ -53,6 +44,15 @@ export function PrizeBudgetCard({ title, budget }) {
         value={budget.coinsRemaining}
         max={budget.budgetCoins}
       />
+      {canPay ? (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('prizes.pay')}
+          disabled={budget.coinsRemaining === 0}
+          onPress={() => setIsPaying(true)}
+        />
+      ) : null}
       {isPaying && !student ? (
         <PersonPickerSheet
           title={t('prizes.chooseWinner')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { prizeSchema } from 'rifqa-core/Committees';
-import { Banner } from '../../../components/feedback/Banner';
 import { TextField } from '../../../components/forms/fields';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
 import { Sheet } from '../../../components/layout/Sheet';
 import { useFormatters } from '../../../services/formatters';
+import { MoneyOfflineBanner } from '../../Bank/components/MoneyOfflineBanner';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { usePayPrize } from '../committees.hooks';
 
@@ -24,7 +24,7 @@ export function PrizeSheet({ budget, student, onClose }) {
 
   return (
     <Sheet title={t('prizes.from', { name: budget.name })} onClose={onClose}>
-      {isDisabled ? <Banner icon="cloud-offline" message={t('moneyAction.offline')} /> : null}
+      <MoneyOfflineBanner />
       <PersonRow person={student} />
       <TextField
         form={form}

@@ -4,7 +4,7 @@ import { toHalalas } from 'rifqa-core/Finance';
 import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { IconButton } from '../../../components/forms/IconButton';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
-import { usePermission } from '../../../services/accountStore';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { useCommittee, useDeleteCommittee } from '../committees.hooks';
 import { CommitteeView } from '../components/CommitteeView';
 
@@ -46,7 +46,7 @@ function CommitteeActions({ committee }) {
 
 export function CommitteeScreen({ route }) {
   const { t } = useTranslation();
-  const canManage = usePermission('manageTeams');
+  const canManage = useWritePermission('manageTeams');
   const { committeeId } = route.params;
   const committeeQuery = useCommittee(committeeId);
   return (

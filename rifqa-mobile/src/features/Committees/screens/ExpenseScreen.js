@@ -7,9 +7,9 @@ import { Card } from '../../../components/layout/Card';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
 import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
-import { usePerson } from '../../../services/accountStore';
 import { useDocumentDownload } from '../../../services/documentDownload';
 import { isolateLtr, useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useExpense } from '../committees.hooks';
 import { ExpenseActions } from '../components/ExpenseActions';
 import { ExpenseTags } from '../components/ExpenseTags';
@@ -70,7 +70,7 @@ function InvoiceSection({ expense }) {
 function ExpenseDetails({ expense }) {
   const { t } = useTranslation();
   const { formatRiyals, formatDateTime } = useFormatters();
-  const isOpen = usePerson().seasonStatus === 'active' && expense.status === 'submitted';
+  const isOpen = useIsSeasonWritable() && expense.status === 'submitted';
 
   return (
     <Screen

@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/forms/Button';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
 import { usePerson } from '../../../services/accountStore';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useMyCommittee } from '../committees.hooks';
 import { CommitteeView } from '../components/CommitteeView';
 
 export function MyCommitteeScreen({ navigation }) {
   const { t } = useTranslation();
-  const { committeeId, seasonStatus } = usePerson();
+  const { committeeId } = usePerson();
+  const isSeasonWritable = useIsSeasonWritable();
   const committeeQuery = useMyCommittee();
   const addButton = (
     <Button
@@ -27,7 +29,7 @@ export function MyCommitteeScreen({ navigation }) {
         <CommitteeView
           committee={committee}
           subtitle={t('committees.mine')}
-          footer={seasonStatus === 'active' ? addButton : null}
+          footer={isSeasonWritable ? addButton : null}
         />
       )}
     </RecordLoader>

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { Tag } from '../../../components/display/Tag';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
-import { usePermission } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useWritePermission } from '../../../services/seasonStatus';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { usePrizeBudgets, usePrizes } from '../committees.hooks';
 import { PrizeBudgetCard } from '../components/PrizeBudgetCard';
@@ -20,25 +21,26 @@ function PrizeRow({ prize }) {
     <PersonRow
       person={{ displayName: prize.toName, avatar: prize.toAvatar }}
       subtitle={prize.note}
-      trailing={
-        prize.isUndone ? (
+
+      onPress={() => navigation.navigate('CoinHistory', { personId: prize.toId })}
+    >
+      <View className="mt-1.5 flex-row flex-wrap items-center gap-2">
+        {prize.isUndone ? (
           <Tag tone="muted" label={t('prizes.undone')} />
         ) : (
           <Tag tone="coin" label={formatCoins(prize.amount)} />
-        )
-      }
-      onPress={() => navigation.navigate('CoinHistory', { personId: prize.toId })}
-    >
-      <AppText variant="caption" tone="muted">
-        {formatDateTime(prize.createdAt)}
-      </AppText>
+        )}
+        <AppText variant="caption" tone="muted">
+          {formatDateTime(prize.createdAt)}
+        </AppText>
+      </View>
     </PersonRow>
   );
 }
 
 export function PrizesScreen({ navigation }) {
   const { t } = useTranslation();
-  const canSetBudgets = usePermission('manageTeams');
+  const canSetBudgets = useWritePermission('manageTeams');
   const budgets = usePrizeBudgets().data?.items ?? [];
   const prizesQuery = usePrizes();
   const budgetAction = {

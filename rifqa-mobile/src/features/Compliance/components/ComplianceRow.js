@@ -61,7 +61,7 @@ export function ComplianceRow({ item }) {
   return (
     <ListRow
       title={item.title}
-      subtitle={`${formatDay(item.dueDate)} · ${formatHijriDay(item.dueDate)}`}
+      subtitle={`${formatDay(item.dueDate)}\n${formatHijriDay(item.dueDate)}`}
       action={<DoneCheckbox item={item} />}
       onPress={() => navigation.navigate('ComplianceForm', { itemId: item.id })}
     >

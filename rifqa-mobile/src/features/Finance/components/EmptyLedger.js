@@ -1,20 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/feedback/StateMessage';
+import { useAddEntryAction } from '../finance.hooks';
 
 export function EmptyLedger() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const addAction = useAddEntryAction();
   return (
     <StateMessage
       icon="cash-outline"
       title={t('finance.emptyTitle')}
       message={t('finance.emptyMessage')}
-      action={{
-        icon: 'add',
-        label: t('finance.add'),
-        onPress: () => navigation.navigate('LedgerEntryForm'),
-      }}
+      action={addAction}
     />
   );
 }

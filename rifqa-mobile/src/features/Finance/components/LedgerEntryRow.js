@@ -22,22 +22,16 @@ export function LedgerEntryRow({ entry }) {
       title={entry.description}
       subtitle={`${t(`finance.categories.${entry.category}`)} · ${formatDay(entry.date, 'd MMM yyyy')}`}
       leading={<IconBadge icon={icon} tone={tone} size={36} />}
-      trailing={
-        <View>
-          <AppText
-            variant="label"
-            tone={tone}
-            align="end"
-            className={entry.reversalId ? 'line-through' : ''}
-          >
-            {formatRiyals(entry.amount)}
-          </AppText>
-          <AppText variant="caption" tone="muted" align="end">
-            {entry.reversalId ? t('finance.reversed') : kind}
-          </AppText>
-        </View>
-      }
       onPress={() => navigation.navigate('LedgerEntry', { entryId: entry.id })}
-    />
+    >
+      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <AppText variant="strong" tone={tone} className={entry.reversalId ? 'line-through' : ''}>
+          {formatRiyals(entry.amount)}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {entry.reversalId ? t('finance.reversed') : kind}
+        </AppText>
+      </View>
+    </ListRow>
   );
 }

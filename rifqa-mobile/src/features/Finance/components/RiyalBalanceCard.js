@@ -3,8 +3,6 @@ import { AppText } from '../../../components/display/AppText';
 import { SHADOWS } from '../../../constants/theme';
 import { useFormatters } from '../../../services/formatters';
 
-const AMOUNT_STYLE = { fontSize: 32, lineHeight: 48 };
-
 /** A large amount of riyals above the `figures` (`{ label, amount }`) that it results from. */
 export function RiyalBalanceCard({ label, amount, note, figures }) {
   const { formatRiyals } = useFormatters();
@@ -13,7 +11,7 @@ export function RiyalBalanceCard({ label, amount, note, figures }) {
       <AppText variant="label" tone="onPrimary">
         {label}
       </AppText>
-      <AppText variant="display" tone="onPrimary" style={AMOUNT_STYLE}>
+      <AppText variant="title" tone="onPrimary">
         {formatRiyals(amount)}
       </AppText>
       {note ? (
@@ -21,9 +19,9 @@ export function RiyalBalanceCard({ label, amount, note, figures }) {
           {note}
         </AppText>
       ) : null}
-      <View className="mt-3 flex-row gap-3 border-t border-on-primary/20 pt-3">
+      <View className="mt-3 flex-row flex-wrap gap-3 border-t border-on-primary/20 pt-3">
         {figures.map((figure) => (
-          <View key={figure.label} className="flex-1">
+          <View key={figure.label} className="grow">
             <AppText variant="caption" tone="onPrimary">
               {figure.label}
             </AppText>

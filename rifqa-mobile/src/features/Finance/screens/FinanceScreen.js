@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LEDGER_DIRECTIONS, LEDGER_PERIODS, toHalalas } from 'rifqa-core/Finance';
+import { LEDGER_DIRECTIONS, LEDGER_PERIODS } from 'rifqa-core/Finance';
+import { FactList } from '../../../components/display/FactList';
 import { IconBadge } from '../../../components/display/IconBadge';
-import { StatTile } from '../../../components/display/StatTile';
 import { Tag } from '../../../components/display/Tag';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { Button } from '../../../components/forms/Button';
-import { IconButton } from '../../../components/forms/IconButton';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
-import { TileGrid } from '../../../components/layout/TileGrid';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
 import { useCoinSupply } from '../../Bank/bank.hooks';
 import { CommitteeRow } from '../../Committees/components/CommitteeRow';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
+import { AddEntryButton } from '../components/AddEntryButton';
 import { EmptyLedger } from '../components/EmptyLedger';
 import { FinanceCharts } from '../components/FinanceCharts';
 import { LedgerEntryRow } from '../components/LedgerEntryRow';
@@ -24,7 +24,6 @@ import { RiyalBalanceCard } from '../components/RiyalBalanceCard';
 import { useFinanceSummary, useLedgerEntries } from '../finance.hooks';
 
 const RECENT_ENTRY_COUNT = 3;
-const FUND_ICONS = { unrestricted: 'lock-open', restricted: 'lock-closed' };
 
 function RecentEntries({ period }) {
   const { t } = useTranslation();
@@ -92,17 +91,12 @@ function FinanceSummary({ summary, period }) {
           amount: summary[direction],
         }))}
       />
-      <TileGrid>
-        {summary.funds.map(({ fund, balance }) => (
-          <StatTile
-            key={fund}
-            icon={FUND_ICONS[fund]}
-            tone={toHalalas(balance) < 0 ? 'danger' : 'primary'}
-            label={t(`finance.fundBalances.${fund}`)}
-            value={formatRiyals(balance)}
-          />
-        ))}
-      </TileGrid>
+      <FactList
+        facts={summary.funds.map(({ fund, balance }) => ({
+          label: t(`finance.fundBalances.${fund}`),
+          value: formatRiyals(balance),
+        }))}
+      />
       {pendingCount > 0 ? (
         <ListRow
           title={t('expenses.awaiting')}
@@ -125,24 +119,15 @@ function FinanceSummary({ summary, period }) {
   );
 }
 
-export function FinanceScreen({ navigation }) {
+export function FinanceScreen() {
   const { t } = useTranslation();
   const { seasonId, seasonStatus } = usePerson();
-  const [period, setPeriod] = useState(seasonStatus === 'active' ? 'season' : 'all');
+  const isBetweenSeasons = useIsCurrentSeason() && seasonStatus !== 'active';
+  const [period, setPeriod] = useState(isBetweenSeasons ? 'all' : 'season');
   const summaryQuery = useFinanceSummary(period);
 
   return (
-    <Screen
-      title={t('finance.title')}
-      actions={
-        <IconButton
-          isPrimary
-          icon="add"
-          label={t('finance.add')}
-          onPress={() => navigation.navigate('LedgerEntryForm')}
-        />
-      }
-    >
+    <Screen title={t('finance.title')} actions={<AddEntryButton />}>
       {seasonId ? (
         <SegmentedTabs
           options={LEDGER_PERIODS.map((value) => ({ value, label: t(`finance.periods.${value}`) }))}

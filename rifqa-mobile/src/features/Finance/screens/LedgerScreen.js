@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LEDGER_DIRECTIONS } from 'rifqa-core/Finance';
-import { IconButton } from '../../../components/forms/IconButton';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { AddEntryButton } from '../components/AddEntryButton';
 import { EmptyLedger } from '../components/EmptyLedger';
 import { LedgerEntryRow } from '../components/LedgerEntryRow';
 import { useLedgerEntries } from '../finance.hooks';
 
-export function LedgerScreen({ navigation, route }) {
+export function LedgerScreen({ route }) {
   const { t } = useTranslation();
   const period = route.params.period === 'all' ? 'all' : 'season';
   const [direction, setDirection] = useState(undefined);
@@ -22,14 +22,7 @@ export function LedgerScreen({ navigation, route }) {
     <ListScreen
       title={t('finance.ledger')}
       subtitle={t(`finance.periods.${period}`)}
-      actions={
-        <IconButton
-          isPrimary
-          icon="add"
-          label={t('finance.add')}
-          onPress={() => navigation.navigate('LedgerEntryForm')}
-        />
-      }
+      actions={<AddEntryButton />}
       query={entriesQuery}
       empty={<EmptyLedger />}
       renderItem={(entry) => <LedgerEntryRow entry={entry} />}

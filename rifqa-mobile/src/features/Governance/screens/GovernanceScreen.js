@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { matchesSearchText } from 'rifqa-core';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
+import { SearchInput } from '../../../components/forms/Input';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { GovernanceRow } from '../components/GovernanceRow';
@@ -11,6 +13,9 @@ export function GovernanceScreen({ navigation }) {
   const { t } = useTranslation();
   const itemsQuery = useGovernanceItems();
   const [kind, setKind] = useState(null);
+  const [searchText, setSearchText] = useState('');
+  const isListed = (item) =>
+    (kind === null || item.kind === kind) && matchesSearchText(item.title, searchText);
   const addAction = {
     icon: 'add',
     label: t('governance.add'),
@@ -27,17 +32,22 @@ export function GovernanceScreen({ navigation }) {
       title={t('governance.title')}
       actions={<IconButton isPrimary {...addAction} />}
       query={itemsQuery}
-      items={itemsQuery.data?.items.filter((item) => kind === null || item.kind === kind)}
+      items={itemsQuery.data?.items.filter(isListed)}
       empty={
-        <StateMessage
-          icon="library-outline"
-          title={t('governance.emptyTitle')}
-          message={t('governance.emptyMessage')}
-          action={addAction}
-        />
+        searchText ? (
+          <StateMessage icon="search-outline" tone="muted" title={t('governance.noMatch')} />
+        ) : (
+          <StateMessage
+            icon="library-outline"
+            title={t('governance.emptyTitle')}
+            message={t('governance.emptyMessage')}
+            action={addAction}
+          />
+        )
       }
       renderItem={(item) => <GovernanceRow item={item} />}
     >
+      <SearchInput label={t('governance.search')} value={searchText} onChangeText={setSearchText} />
       <PillGroup
         label={t('governance.kind')}
         options={kindOptions}

@@ -5,6 +5,7 @@ import { IconBadge } from '../../../components/display/IconBadge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Section } from '../../../components/layout/Section';
 import { usePerson } from '../../../services/accountStore';
+import { CarryOverButton } from '../../Seasons/components/SeasonActions';
 
 const STEPS = [
   {
@@ -16,7 +17,8 @@ const STEPS = [
   {
     countKey: 'supervisorCount',
     icon: 'person-add',
-    screenName: 'Participants',
+    screenName: 'ParticipantForm',
+    params: { role: 'supervisor' },
     permission: 'managePeople',
   },
   { countKey: 'teamCount', icon: 'flag', screenName: 'Teams', permission: 'manageTeams' },
@@ -36,16 +38,19 @@ export function SetupSteps({ overview }) {
   const steps = STEPS.filter(
     (step) => overview[step.countKey] === 0 && hasPermission(person, step.permission),
   );
-  if (person.seasonStatus !== 'active' || steps.length === 0) return null;
+  if (steps.length === 0) return null;
 
   return (
     <Section title={t('overview.setupTitle')}>
-      {steps.map(({ countKey, icon, screenName }) => (
+      {overview.studentCount === 0 && hasPermission(person, 'manageSeasons') ? (
+        <CarryOverButton />
+      ) : null}
+      {steps.map(({ countKey, icon, screenName, params }) => (
         <ListRow
           key={countKey}
           title={t(`overview.steps.${countKey}`)}
           leading={<IconBadge icon={icon} />}
-          onPress={() => navigation.navigate(screenName)}
+          onPress={() => navigation.navigate(screenName, params)}
         />
       ))}
     </Section>

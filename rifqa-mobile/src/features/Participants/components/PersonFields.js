@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { COMMITTEE_ROLES } from 'rifqa-core/Participants';
 import { Banner } from '../../../components/feedback/Banner';
 import { ChoiceField, TextField } from '../../../components/forms/fields';
-import { usePermission, usePerson } from '../../../services/accountStore';
+import { usePermission } from '../../../services/accountStore';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useCommittees } from '../../Committees/committees.hooks';
 import { useRoleOptions, useTeamOptions } from '../personOptions';
 import { NoSeasonBanner } from './NoSeasonBanner';
@@ -24,11 +25,11 @@ function OptionalChoiceField({ form, name, options }) {
 
 function AssignmentFields({ form }) {
   const { t } = useTranslation();
-  const { seasonStatus } = usePerson();
+  const isSeasonWritable = useIsSeasonWritable();
   const teamOptions = useTeamOptions();
   const committees = useCommittees().data?.items ?? [];
   const committeeId = useStore(form.store, (state) => state.values.committeeId);
-  if (seasonStatus !== 'active') return <NoSeasonBanner />;
+  if (!isSeasonWritable) return <NoSeasonBanner />;
 
   return (
     <>
@@ -85,7 +86,7 @@ export function PersonFields({ form, savedRole }) {
         kind="email"
         autoComplete="off"
         label={t('participants.fields.email')}
-        hint={t(role === 'admin' ? 'participants.adminEmailHint' : 'participants.emailHint')}
+        hint={t(`participants.emailHints.${role}`)}
       />
       <TextField
         form={form}

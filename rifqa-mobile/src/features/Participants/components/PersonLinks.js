@@ -5,10 +5,11 @@ import { IconBadge } from '../../../components/display/IconBadge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Section } from '../../../components/layout/Section';
 import { usePerson } from '../../../services/accountStore';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
 
 const isSeasonStudent = (person) => person.role === 'student' && person.seasonId !== null;
 
-const LINKS = [
+const RECORD_LINKS = [
   {
     screenName: 'StudentProfile',
     icon: 'pulse',
@@ -16,6 +17,9 @@ const LINKS = [
     appliesTo: isSeasonStudent,
   },
   { screenName: 'CoinHistory', icon: 'receipt', permission: 'staff', appliesTo: isSeasonStudent },
+];
+
+const MANAGEMENT_LINKS = [
   {
     screenName: 'SupervisorLimits',
     icon: 'options',
@@ -41,9 +45,11 @@ export function PersonLinks({ person }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = usePerson();
-  const links = LINKS.filter(
+  const isCurrentSeason = useIsCurrentSeason();
+  const links = [...RECORD_LINKS, ...(isCurrentSeason ? MANAGEMENT_LINKS : [])].filter(
     (link) => link.appliesTo(person) && hasPermission(viewer, link.permission),
   );
+  if (links.length === 0) return null;
   return (
     <Section title={t('navigation.more')}>
       {links.map(({ screenName, icon }) => (

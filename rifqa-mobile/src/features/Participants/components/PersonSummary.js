@@ -33,7 +33,7 @@ export function PersonSummary({ person }) {
       {committeeName ? (
         <DetailLine
           icon="briefcase-outline"
-          text={`${committeeName} · ${t(`participants.committeeRoles.${committeeRole}`)}`}
+          text={`${t(`participants.committeeRoles.${committeeRole}`)} · ${committeeName}`}
         />
       ) : null}
       {phone ? <DetailLine icon="call-outline" text={isolateLtr(phone)} /> : null}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { personSchema } from 'rifqa-core/Participants';
+import { PERSON_ROLES, personSchema } from 'rifqa-core/Participants';
 import { confirmAction } from '../../../components/feedback/ConfirmDialog';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
@@ -10,7 +10,7 @@ import { CardCodeBox } from '../components/CardCodeBox';
 import { PersonFields } from '../components/PersonFields';
 import { useAddParticipant, useParticipant, useUpdateParticipant } from '../participants.hooks';
 
-function toFormValues(person = {}) {
+function toFormValues(person) {
   return {
     displayName: person.displayName ?? '',
     role: person.role ?? 'student',
@@ -22,7 +22,7 @@ function toFormValues(person = {}) {
   };
 }
 
-function NewPersonForm({ onAddAnother }) {
+function NewPersonForm({ initialValues, onAddAnother }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const addParticipant = useAddParticipant();
@@ -40,10 +40,10 @@ function NewPersonForm({ onAddAnother }) {
 
   const form = useSchemaForm({
     schema: personSchema,
-    defaultValues: toFormValues(),
+    defaultValues: toFormValues(initialValues),
     async onSubmit(body) {
       const person = await addParticipant.mutateAsync(body);
-      if (person.cardCode && !(await presentCard(person))) onAddAnother();
+      if (person.cardCode && !(await presentCard(person))) onAddAnother(person);
       else navigation.replace('Participant', { personId: person.id });
     },
   });
@@ -75,13 +75,19 @@ function EditPersonForm({ person }) {
   );
 }
 
+/** A new person starts with the `role` param, or with the role and team of the one just added. */
 export function ParticipantFormScreen({ route }) {
   const { t } = useTranslation();
   const personId = route.params?.personId;
   const personQuery = useParticipant(personId);
-  const [addedCount, setAddedCount] = useState(0);
+  const [previousPerson, setPreviousPerson] = useState(null);
   if (!personId) {
-    return <NewPersonForm key={addedCount} onAddAnother={() => setAddedCount(addedCount + 1)} />;
+    const { id, role, teamId } = previousPerson ?? {
+      role: PERSON_ROLES.find((value) => value === route.params?.role),
+    };
+    return (
+      <NewPersonForm key={id} initialValues={{ role, teamId }} onAddAnother={setPreviousPerson} />
+    );
   }
   return (
     <RecordLoader title={t('participants.edit')} query={personQuery} id={personId}>

@@ -7,7 +7,9 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { RecordLoader } from '../../../components/layout/RecordLoader';
 import { Screen } from '../../../components/layout/Screen';
 import { usePerson } from '../../../services/accountStore';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { DELIVERY_POLL_INTERVAL_MS } from '../../CardDistribution/cardDistribution.hooks';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
 import { AdminAccessSection } from '../components/AdminAccessSection';
 import { CardSection } from '../components/CardSection';
 import { PersonLinks } from '../components/PersonLinks';
@@ -22,6 +24,8 @@ function getRefetchInterval(query) {
 function ParticipantDetails({ person, onEdit }) {
   const { t } = useTranslation();
   const isManageable = canManagePerson(usePerson(), person);
+  const isEditable = useIsCurrentSeason() && isManageable;
+  const isSeasonWritable = useIsSeasonWritable();
   const addToSeason = useAddToSeason(person.id);
   const removeFromSeason = useRemoveFromSeason(person.id);
   const AccessSection = person.role === 'admin' ? AdminAccessSection : CardSection;
@@ -30,13 +34,13 @@ function ParticipantDetails({ person, onEdit }) {
     <Screen
       title={t('participants.person')}
       actions={
-        isManageable ? (
+        isEditable ? (
           <IconButton icon="create-outline" label={t('participants.edit')} onPress={onEdit} />
         ) : null
       }
     >
       <PersonSummary person={person} />
-      {isFormerMember(person) ? (
+      {isSeasonWritable && isFormerMember(person) ? (
         <Banner
           title={t('participants.statuses.former')}
           message={t('participants.season.formerMessage')}
@@ -49,13 +53,12 @@ function ParticipantDetails({ person, onEdit }) {
           />
         </Banner>
       ) : null}
-      {isManageable ? (
-        <AccessSection person={person} />
-      ) : (
+      {isEditable ? <AccessSection person={person} /> : null}
+      {isManageable ? null : (
         <Banner icon="lock-closed" message={t('refusals.PERSON_NOT_MANAGEABLE')} />
       )}
       <PersonLinks person={person} />
-      {isManageable && person.balance === 0 && person.role !== 'admin' ? (
+      {isManageable && isSeasonWritable && person.balance === 0 && person.role !== 'admin' ? (
         <DeleteButton
           label={t('participants.season.remove')}
           title={t('participants.season.removeTitle', { name: person.displayName })}

@@ -4,7 +4,8 @@ import { isFormerMember } from 'rifqa-core/Participants';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
-import { usePerson } from '../../../services/accountStore';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
 import { NoSeasonBanner } from '../components/NoSeasonBanner';
 import { PeopleFilterBar } from '../components/PeopleFilterBar';
 import { PersonRow } from '../components/PersonRow';
@@ -37,7 +38,8 @@ function useCountSummary() {
 
 export function ParticipantsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { seasonStatus } = usePerson();
+  const isCurrentSeason = useIsCurrentSeason();
+  const isSeasonWritable = useIsSeasonWritable();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState({});
   const peopleQuery = usePeople({ search, ...filters });
@@ -52,28 +54,33 @@ export function ParticipantsScreen({ navigation }) {
     <ListScreen
       title={t('participants.title')}
       subtitle={countSummary}
-      actions={<IconButton isPrimary {...addAction} />}
+      actions={isCurrentSeason ? <IconButton isPrimary {...addAction} /> : null}
       query={peopleQuery}
       empty={
         <StateMessage
           icon="people-outline"
           title={t('participants.noMatchTitle')}
           message={t('participants.noMatchMessage')}
-          action={addAction}
+          action={isCurrentSeason ? addAction : null}
         />
       }
       renderItem={(person) => (
         <PersonRow
           person={person}
           subtitle=""
-          action={isFormerMember(person) ? <AddToSeasonButton person={person} /> : null}
+          action={
+            isSeasonWritable && isFormerMember(person) ? (
+              <AddToSeasonButton person={person} />
+            ) : null
+          }
           onPress={() => navigation.navigate('Participant', { personId: person.id })}
         >
           <PersonTags person={person} />
         </PersonRow>
       )}
     >
-      {seasonStatus === 'active' ? <RosterShortcuts /> : <NoSeasonBanner />}
+      {isSeasonWritable ? <RosterShortcuts /> : null}
+      {isCurrentSeason && !isSeasonWritable ? <NoSeasonBanner /> : null}
       <PeopleFilterBar
         search={search}
         onSearch={setSearch}

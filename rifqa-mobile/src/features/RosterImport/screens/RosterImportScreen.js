@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
 import { Screen } from '../../../components/layout/Screen';
-import { usePerson } from '../../../services/accountStore';
-import { NoSeasonBanner } from '../../Participants/components/NoSeasonBanner';
 import { RosterPreviewStep } from '../components/RosterPreviewStep';
 import { RosterSourceStep } from '../components/RosterSourceStep';
 import { RosterSummary } from '../components/RosterSummary';
@@ -39,8 +37,6 @@ function RosterResultStep({ result, onRestart }) {
 }
 
 export function RosterImportScreen() {
-  const { t } = useTranslation();
-  const { seasonStatus } = usePerson();
   const [text, setText] = useState('');
   const [source, setSource] = useState(null);
   const [result, setResult] = useState(null);
@@ -51,13 +47,6 @@ export function RosterImportScreen() {
     setText('');
   }
 
-  if (seasonStatus !== 'active') {
-    return (
-      <Screen title={t('rosterImport.title')}>
-        <NoSeasonBanner />
-      </Screen>
-    );
-  }
   if (result) return <RosterResultStep result={result} onRestart={() => setResult(null)} />;
   if (!source) return <RosterSourceStep text={text} onChangeText={setText} onChoose={setSource} />;
   return (

@@ -8,6 +8,7 @@ import { usePermission } from '../../../services/accountStore';
 export function NoSeasonScreen({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAdmin = usePermission('admin');
   const canCreateSeason = usePermission('manageSeasons');
   const createAction = {
     icon: 'add',
@@ -19,7 +20,7 @@ export function NoSeasonScreen({ title }) {
       <StateMessage
         icon="sunny-outline"
         title={t('seasons.none.title')}
-        message={t('seasons.emptyMessage')}
+        message={t(isAdmin ? 'seasons.emptyMessage' : 'seasons.none.memberMessage')}
         action={canCreateSeason ? createAction : null}
       />
     </Screen>

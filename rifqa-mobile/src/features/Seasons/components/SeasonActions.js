@@ -7,7 +7,7 @@ import { Button } from '../../../components/forms/Button';
 import { DeleteButton } from '../../../components/forms/DeleteButton';
 import { setViewedSeason, usePerson } from '../../../services/accountStore';
 import { useOverview } from '../../Overview/overview.hooks';
-import { useDeleteSeason, useSeasonTransition } from '../seasons.hooks';
+import { useDeleteSeason, useSeasons, useSeasonTransition } from '../seasons.hooks';
 import { CarryOverSheet } from './CarryOverSheet';
 
 const TRANSITION_STYLES = {
@@ -75,8 +75,9 @@ export function ClosedNotice({ season }) {
   );
 }
 
-export function CarryOverButton({ seasons }) {
+export function CarryOverButton() {
   const { t } = useTranslation();
+  const seasons = useSeasons().data?.items ?? [];
   const [isOpen, setIsOpen] = useState(false);
   const closedSeasons = seasons.filter((season) => season.status === 'closed');
   if (closedSeasons.length === 0) return null;

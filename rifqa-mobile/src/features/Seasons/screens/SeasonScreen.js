@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getDayInZone } from 'rifqa-core';
 import { translateCityName } from 'rifqa-core/Seasons';
 import { AppText } from '../../../components/display/AppText';
 import { StatTile } from '../../../components/display/StatTile';
@@ -24,6 +25,7 @@ import { useSeasons } from '../seasons.hooks';
 function SeasonSummary({ season }) {
   const { t, i18n } = useTranslation();
   const { formatDay, formatHijriDay, formatInteger } = useFormatters();
+  const nextSalaryDay = getDayInZone(season.nextSalaryAt, season.timezone);
   return (
     <>
       <Card className="gap-3">
@@ -31,9 +33,9 @@ function SeasonSummary({ season }) {
           <SeasonStatusTag status={season.status} />
           <Tag tone="muted" icon="location" label={translateCityName(season.city, i18n.language)} />
         </View>
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-3">
           {['startDate', 'endDate'].map((key) => (
-            <View key={key} className="flex-1">
+            <View key={key} className="grow">
               <AppText variant="caption" tone="muted">
                 {t(`seasons.${key}`)}
               </AppText>
@@ -42,6 +44,13 @@ function SeasonSummary({ season }) {
             </View>
           ))}
         </View>
+        {season.status === 'active' && season.salaryCoins > 0 && nextSalaryDay <= season.endDate ? (
+          <Tag
+            tone="coin"
+            icon="wallet"
+            label={t('seasons.nextSalary', { day: formatDay(nextSalaryDay, 'd MMMM') })}
+          />
+        ) : null}
       </Card>
       <TileGrid>
         <StatTile
@@ -74,7 +83,7 @@ export function SeasonScreen({ navigation, route }) {
           {season.status === 'closed' ? <ClosedNotice season={season} /> : null}
           {season.status === 'active' ? (
             <>
-              <CarryOverButton seasons={seasonsQuery.data.items} />
+              <CarryOverButton />
               <PrayerTimesCard location={season} />
               <UndecidedExpensesNotice />
               <TransitionButton season={season} transition="close" />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconBadge } from '../../../components/display/IconBadge';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
@@ -34,11 +35,15 @@ export function SeasonsScreen({ navigation }) {
       renderItem={(season) => (
         <ListRow
           title={season.name}
-          subtitle={`${formatDay(season.startDate, 'd MMMM')} – ${formatDay(season.endDate)}`}
+          subtitle={`${formatDay(season.startDate, 'd MMM')} – ${formatDay(season.endDate, 'd MMM yyyy')}`}
           leading={<IconBadge icon="sunny" tone={season.status === 'active' ? 'coin' : 'muted'} />}
-          trailing={<SeasonStatusTag status={season.status} />}
+
           onPress={() => navigation.navigate('Season', { seasonId: season.id })}
-        />
+        >
+          <View className="mt-1.5">
+            <SeasonStatusTag status={season.status} />
+          </View>
+        </ListRow>
       )}
     />
   );
