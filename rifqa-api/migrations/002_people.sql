@@ -46,9 +46,6 @@ CREATE TABLE memberships (
     REFERENCES committees (association_id, season_id, id)
 ) WITH (fillfactor = 70);
 CREATE INDEX memberships_by_person ON memberships (association_id, person_id);
--- A season implies its association. Without this, the planner expects one member per season.
-CREATE STATISTICS memberships_season_statistics (dependencies)
-  ON association_id, season_id FROM memberships;
 
 CREATE TABLE audit_entries (
   association_id uuid NOT NULL REFERENCES associations,

@@ -25,12 +25,12 @@ export function selectFeed(executor, { associationId, seasonId }, { memberId, ty
           AND ($3::uuid IS NOT NULL OR (type = 'news' AND person_id IS NULL))
         ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1})
        UNION ALL
-       SELECT own.*, json_build_object(
-                'template', batch.template, 'language', batch.language, 'signatory', batch.signatory)
+       SELECT own.*, (
+         SELECT json_build_object('template', template, 'language', language, 'signatory', signatory)
+         FROM certificate_batches WHERE (association_id, id) = ($1, own.batch_id))
        FROM posts own
-       JOIN certificate_batches batch ON (batch.association_id, batch.id) = ($1, own.batch_id)
        WHERE (own.association_id, own.season_id, own.person_id) = ($1, $2, $3) AND own.seq < $5
-         AND ($4 IS NULL OR own.type = $4)
+         AND own.type = 'certificate' AND ($4 IS NULL OR own.type = $4)
        ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}
      ) post ${JOIN_PERSON}
      ORDER BY post.seq DESC`,
