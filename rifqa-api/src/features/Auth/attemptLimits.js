@@ -88,14 +88,14 @@ export async function guardAttempt(context, { counters, verify, createError }) {
   return result;
 }
 
-/**
- * Returns the result of `lookup()` and counts a null one against the caller. Past the limit it
- * throws TOO_MANY_ATTEMPTS for every result. It uses the pool: call it outside a transaction.
- */
-export async function guardRecipientLookup(context, lookup) {
-  const counters = [describeCounter('recipientBySender', context.caller.id)];
-  const recipient = await lookup();
-  if (recipient) await assertNotLockedOut(context.database, counters, context.now);
-  else await countAttempt(context, counters);
-  return recipient;
+const listCardLookupCounters = ({ caller }) => [describeCounter('recipientBySender', caller.id)];
+
+/** Throws TOO_MANY_ATTEMPTS past the caller's limit. It uses the pool: call it outside a transaction. */
+export async function countUnknownCard(context) {
+  await countAttempt(context, listCardLookupCounters(context));
+}
+
+/** Call it after a lookup found a card and before revealing that, so that parallel misses count. */
+export function assertCardLookupsAllowed(executor, context) {
+  return assertNotLockedOut(executor, listCardLookupCounters(context), context.now);
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { RefusalError } from 'rifqa-core';
 import { isLiveToken } from 'rifqa-core/Card';
 import { scanRefusals } from 'rifqa-core/Scan';
-import { guardRecipientLookup } from '../Auth/attemptLimits.js';
+import { assertCardLookupsAllowed, countUnknownCard } from '../Auth/attemptLimits.js';
 import { verifyToken } from '../Card/qrToken.js';
 import { selectStudentFlags } from '../FollowUp/followUp.queries.js';
 import { findPersonByCard } from '../Participants/cardLookup.js';
@@ -21,9 +21,9 @@ async function findTokenHolder(context, token) {
 }
 
 async function findCardHolder(context, cardCode) {
-  const person = await guardRecipientLookup(context, () =>
-    findPersonByCard(context.database, context, cardCode),
-  );
+  const person = await findPersonByCard(context.database, context, cardCode);
+  if (person) await assertCardLookupsAllowed(context.database, context);
+  else await countUnknownCard(context);
   return { person, live: false };
 }
 
