@@ -5,6 +5,7 @@ import { attendanceRefusals } from 'rifqa-core/Attendance';
 import { scanRefusals } from 'rifqa-core/Scan';
 import { createAssociation } from '../../dev/fixtures.js';
 import { requireSuccess } from '../../dev/httpClient.js';
+import { markSeasonClosed } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -32,10 +33,7 @@ async function createScenario(activityOverrides) {
 
 /** Closes the season now, then moves the clock an hour on. */
 async function closeSeason(association) {
-  await server.database.execute(
-    "UPDATE seasons SET status = 'closed', closed_at = $2 WHERE id = $1",
-    [association.season.id, server.clock.now()],
-  );
+  await markSeasonClosed(association);
   server.clock.advance(HOUR_MS);
 }
 

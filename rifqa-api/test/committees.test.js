@@ -3,11 +3,8 @@ import { test } from 'node:test';
 import { commonRefusals } from 'rifqa-core';
 import { committeesRefusals } from 'rifqa-core/Committees';
 import { requireSuccess } from '../../dev/httpClient.js';
-import {
-  createCommitteeFixture,
-  startNextSeason,
-  submitExpense,
-} from './support/committeeFixture.js';
+import { createCommitteeFixture, submitExpense } from './support/committeeFixture.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();

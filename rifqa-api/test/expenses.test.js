@@ -9,9 +9,9 @@ import { buildInvoiceQr } from '../../dev/sampleFiles.js';
 import {
   createCommitteeFixture,
   decideExpense,
-  startNextSeason,
   submitExpense,
 } from './support/committeeFixture.js';
+import { startNextSeason } from './support/seasons.js';
 import { countStoredFiles } from './support/storedFiles.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 

@@ -8,9 +8,9 @@ import { buildSamplePdf } from '../../dev/sampleFiles.js';
 import {
   createCommitteeFixture,
   decideExpense,
-  startNextSeason,
   submitExpense,
 } from './support/committeeFixture.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { commonRefusals } from 'rifqa-core';
 import { createAssociation } from '../../dev/fixtures.js';
 import { requireSuccess } from '../../dev/httpClient.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -190,10 +191,7 @@ test("a post cannot link another association's student", async () => {
 test("a closed season's post stays readable and frozen in the next season", async () => {
   const { association, publishPost } = await createSeason();
   const post = await publishPost();
-  await server.database.execute("UPDATE seasons SET status = 'closed' WHERE id = $1", [
-    post.seasonId,
-  ]);
-  await association.addSeason();
+  await startNextSeason(association);
   const admin = await association.addPerson('admin');
   assertRefusal(await admin.api.delete(`/posts/${post.id}`), commonRefusals.NOT_FOUND);
   assert.deepEqual(await listTitles(admin.api, `?seasonId=${post.seasonId}`), ['Trip']);

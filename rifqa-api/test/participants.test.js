@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { commonRefusals, isCardNumber } from 'rifqa-core';
 import { participantsRefusals } from 'rifqa-core/Participants';
 import { requireSuccess } from '../../dev/httpClient.js';
-import { createManagedAssociation, listPeople, startNextSeason } from './support/people.js';
+import { createManagedAssociation, listPeople } from './support/people.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();

@@ -4,20 +4,16 @@ import { commonRefusals } from 'rifqa-core';
 import { permissionsRefusals } from 'rifqa-core/Permissions';
 import { createAssociation } from '../../dev/fixtures.js';
 import { requireSuccess } from '../../dev/httpClient.js';
+import { createManagedAssociation } from './support/people.js';
 import { assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
-
-async function createAdmin() {
-  const association = await createAssociation(server);
-  return { association, admin: await association.addPerson('admin') };
-}
 
 const changeAbilities = (caller, person, abilities) =>
   caller.api.patch(`/people/${person.id}/permissions`, { abilities });
 
 test('the list holds the active admins and supervisors', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const supervisor = await association.addPerson('supervisor');
   await association.addPerson('supervisor', { cardStatus: 'revoked' });
   await association.addPerson('student');
@@ -29,7 +25,7 @@ test('the list holds the active admins and supervisors', async () => {
 });
 
 test('withdrawing and granting an ability take effect on the next request', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const supervisor = await association.addPerson('supervisor');
   await changeAbilities(admin, supervisor, { inviteGuests: false });
   assertRefusal(await supervisor.api.get('/guest-codes'), commonRefusals.NOT_ALLOWED);
@@ -38,7 +34,7 @@ test('withdrawing and granting an ability take effect on the next request', asyn
 });
 
 test('parallel changes to different abilities are both kept', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const supervisor = await association.addPerson('supervisor');
   await Promise.all([
     changeAbilities(admin, supervisor, { grantCoins: false }),
@@ -49,7 +45,7 @@ test('parallel changes to different abilities are both kept', async () => {
 });
 
 test("an unknown ability and one outside the person's role are invalid", async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const supervisor = await association.addPerson('supervisor');
   for (const abilities of [{ staff: false }, { manageFinance: true }]) {
     assertRefusal(
@@ -60,7 +56,7 @@ test("an unknown ability and one outside the person's role are invalid", async (
 });
 
 test('the last full admin stays, and restricted, revoked or invited admins do not count', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   await association.addPerson('admin', { withdrawnAbilities: ['manageSite'] });
   await association.addPerson('admin', { cardStatus: 'revoked' });
   await association.addPerson('admin', { invitedAt: server.clock.now() });
@@ -79,7 +75,7 @@ test('when every admin gives up an ability at once, one stays full', async () =>
 });
 
 test('an admin cannot grant an ability that they lack, to themself or to another', async () => {
-  const { association } = await createAdmin();
+  const { association } = await createManagedAssociation(server);
   const options = { withdrawnAbilities: ['grantCoins'] };
   const restricted = await association.addPerson('admin', options);
   for (const person of [restricted, await association.addPerson('supervisor', options)]) {
@@ -91,8 +87,11 @@ test('an admin cannot grant an ability that they lack, to themself or to another
 });
 
 test("a student's id and another association's admin answer 404", async () => {
-  const { association, admin } = await createAdmin();
-  for (const person of [await association.addPerson('student'), (await createAdmin()).admin]) {
+  const { association, admin } = await createManagedAssociation(server);
+  for (const person of [
+    await association.addPerson('student'),
+    (await createManagedAssociation(server)).admin,
+  ]) {
     assertRefusal(
       await changeAbilities(admin, person, { grantCoins: false }),
       commonRefusals.NOT_FOUND,

@@ -5,12 +5,8 @@ import { commonRefusals, DAY_MS } from 'rifqa-core';
 import { permissionsRefusals } from 'rifqa-core/Permissions';
 import { requireSuccess } from '../../dev/httpClient.js';
 import { reconcileWallets } from '../src/features/Bank/reconciliation.js';
-import {
-  createManagedAssociation,
-  getSignInStatus,
-  listPeople,
-  startNextSeason,
-} from './support/people.js';
+import { createManagedAssociation, getSignInStatus, listPeople } from './support/people.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_ROSTER_ROWS, rosterImportRefusals } from 'rifqa-core/RosterImport';
 import { requireSuccess } from '../../dev/httpClient.js';
-import { createManagedAssociation, listPeople, startNextSeason } from './support/people.js';
+import { createManagedAssociation, listPeople } from './support/people.js';
 import { importRoster, previewRoster } from './support/rosters.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { commonRefusals, DAY_MS } from 'rifqa-core';
 import { seasonsRefusals } from 'rifqa-core/Seasons';
-import { createAssociation } from '../../dev/fixtures.js';
 import { requireSuccess } from '../../dev/httpClient.js';
 import { payDueSalaries } from '../src/features/Bank/salary.service.js';
+import { createManagedAssociation } from './support/people.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -23,25 +23,20 @@ const SEASON = {
 };
 const ALL_PARTS = ['people', 'teams', 'store', 'limits'];
 
-async function createAdmin(options) {
-  const association = await createAssociation(server, options);
-  return { association, admin: await association.addPerson('admin') };
-}
-
 const createSeason = (admin, overrides) =>
   requireSuccess(admin.api.post('/seasons', { ...SEASON, ...overrides }));
 const closeSeason = (admin, season) =>
   requireSuccess(admin.api.post(`/seasons/${season.id}/close`));
 
 test("acceptance check 1: the first season is active and becomes the admin's season", async () => {
-  const { admin } = await createAdmin({ season: null });
+  const { admin } = await createManagedAssociation(server, { season: null });
   const { status, body } = await admin.api.post('/seasons', SEASON);
   assert.deepEqual([status, body.status, body.customsRatePct], [201, 'active', 2.5]);
   assert.equal((await admin.api.get('/season')).body.id, body.id);
 });
 
 test('of seasons created in parallel, exactly one is active', async () => {
-  const { admin } = await createAdmin({ season: null });
+  const { admin } = await createManagedAssociation(server, { season: null });
   const seasons = await Promise.all([1, 2, 3].map(() => createSeason(admin)));
   assert.deepEqual(seasons.map((season) => season.status).sort(), ['active', 'draft', 'draft']);
 });
@@ -51,7 +46,7 @@ for (const [description, now, expected] of [
   ["the season's today, when it has begun", '2031-06-10T22:00:00Z', '2031-06-17T21:00:00.000Z'],
 ]) {
   test(`the first salary is one period after ${description}`, async () => {
-    const { admin } = await createAdmin({ season: null });
+    const { admin } = await createManagedAssociation(server, { season: null });
     server.clock.set(now);
     assert.equal((await createSeason(admin)).nextSalaryAt, expected);
   });
@@ -65,7 +60,7 @@ for (const [fieldName, value, expectedCode] of [
   ['nextSalaryAt', '2020-01-01T00:00:00Z', 'invalid'],
 ]) {
   test(`${fieldName} ${value} is an error at that field`, async () => {
-    const { admin } = await createAdmin({ season: null });
+    const { admin } = await createManagedAssociation(server, { season: null });
     assertFieldError(
       await admin.api.post('/seasons', { ...SEASON, [fieldName]: value }),
       fieldName,
@@ -75,7 +70,7 @@ for (const [fieldName, value, expectedCode] of [
 }
 
 test('renaming a season keeps its next salary', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const { body } = await admin.api.patch(`/seasons/${association.season.id}`, { name: 'Renamed' });
   assert.deepEqual(
     [body.name, body.nextSalaryAt],
@@ -84,7 +79,7 @@ test('renaming a season keeps its next salary', async () => {
 });
 
 test('postponing the start postpones the first salary', async () => {
-  const { admin } = await createAdmin({ season: null });
+  const { admin } = await createManagedAssociation(server, { season: null });
   server.clock.set('2031-05-01T09:00:00Z');
   const season = await createSeason(admin);
   const { body } = await admin.api.patch(`/seasons/${season.id}`, { startDate: '2031-07-01' });
@@ -92,7 +87,7 @@ test('postponing the start postpones the first salary', async () => {
 });
 
 test('the next salary cannot be moved into the past', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const response = await admin.api.patch(`/seasons/${association.season.id}`, {
     nextSalaryAt: association.getTimeAfter(-DAY_MS),
   });
@@ -100,7 +95,7 @@ test('the next salary cannot be moved into the past', async () => {
 });
 
 test('a draft cannot be activated while another season is active', async () => {
-  const { admin } = await createAdmin();
+  const { admin } = await createManagedAssociation(server);
   const draft = await createSeason(admin);
   assertRefusal(
     await admin.api.post(`/seasons/${draft.id}/activate`),
@@ -109,7 +104,7 @@ test('a draft cannot be activated while another season is active', async () => {
 });
 
 test('a draft activated late owes no back pay', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   server.clock.set('2031-05-01T09:00:00Z');
   const draft = await createSeason(admin);
   await closeSeason(admin, association.season);
@@ -119,7 +114,7 @@ test('a draft activated late owes no back pay', async () => {
 });
 
 test('only a draft can be deleted', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const draft = await createSeason(admin);
   assert.equal((await admin.api.delete(`/seasons/${draft.id}`)).status, 204);
   assertRefusal(
@@ -129,7 +124,7 @@ test('only a draft can be deleted', async () => {
 });
 
 test('closing refunds every pending order, also those placed at the same time', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const student = await association.addPerson('student', { balance: 100 });
   const item = await association.addStoreItem();
   const placeOrder = () => student.api.post('/orders', { itemId: item.id, qty: 1 });
@@ -144,7 +139,7 @@ test('closing refunds every pending order, also those placed at the same time', 
 });
 
 test('a closed season pays no salary', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const student = await association.addPerson('student');
   await closeSeason(admin, association.season);
   await payDueSalaries(server.database, association.getTimeAfter(8 * DAY_MS));
@@ -152,7 +147,7 @@ test('a closed season pays no salary', async () => {
 });
 
 test('a closed season is readable but refuses writes', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const student = await association.addPerson('student', { balance: 40 });
   await closeSeason(admin, association.season);
   assert.equal((await student.api.get('/me/wallet')).body.balance, 40);
@@ -163,7 +158,7 @@ test('a closed season is readable but refuses writes', async () => {
 });
 
 test('a student who is not carried over stays in the closed season', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const student = await association.addPerson('student');
   await closeSeason(admin, association.season);
   await createSeason(admin);
@@ -171,7 +166,9 @@ test('a student who is not carried over stays in the closed season', async () =>
 });
 
 async function startNextSeason() {
-  const { association, admin } = await createAdmin({ season: { defaultCoinLimit: 70 } });
+  const { association, admin } = await createManagedAssociation(server, {
+    season: { defaultCoinLimit: 70 },
+  });
   const team = await association.addTeam({ name: 'Falcons', points: 90 });
   const student = await association.addPerson('student', { teamId: team.id, balance: 40 });
   const supervisor = await association.addPerson('supervisor');

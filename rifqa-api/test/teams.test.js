@@ -1,18 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { commonRefusals } from 'rifqa-core';
-import { createAssociation } from '../../dev/fixtures.js';
+import { createManagedAssociation } from './support/people.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
 
-async function createAdmin(options) {
-  const association = await createAssociation(server, options);
-  return { association, admin: await association.addPerson('admin') };
-}
-
 test('a created team is listed with a normalised name', async () => {
-  const { admin } = await createAdmin();
+  const { admin } = await createManagedAssociation(server);
   const response = await admin.api.post('/teams', { name: ' \u200fالصقور ', color: '#0D9488' });
   assert.equal(response.status, 201);
   const { body } = await admin.api.get('/teams');
@@ -23,7 +18,7 @@ test('a created team is listed with a normalised name', async () => {
 });
 
 test('a duplicate name is an error at the name field', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   await association.addTeam({ name: 'Falcons' });
   assertFieldError(
     await admin.api.post('/teams', { name: 'Falcons', color: '#0D9488' }),
@@ -33,7 +28,7 @@ test('a duplicate name is an error at the name field', async () => {
 });
 
 test('a team cannot be created without an active season', async () => {
-  const { admin } = await createAdmin({ season: null });
+  const { admin } = await createManagedAssociation(server, { season: null });
   assertRefusal(
     await admin.api.post('/teams', { name: 'Falcons', color: '#0D9488' }),
     commonRefusals.NO_ACTIVE_SEASON,
@@ -41,7 +36,7 @@ test('a team cannot be created without an active season', async () => {
 });
 
 test('a team with members cannot be deleted', async () => {
-  const { association, admin } = await createAdmin();
+  const { association, admin } = await createManagedAssociation(server);
   const team = await association.addTeam();
   await association.addPerson('student', { teamId: team.id, balance: 5 });
   assertRefusal(await admin.api.delete(`/teams/${team.id}`), commonRefusals.STILL_IN_USE);

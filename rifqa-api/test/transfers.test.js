@@ -4,6 +4,7 @@ import { commonRefusals } from 'rifqa-core';
 import { bankRefusals } from 'rifqa-core/Bank';
 import { ATTEMPT_LIMITS } from '../src/features/Auth/attemptLimits.js';
 import { createCoinSeason, postTransfer } from './support/coinFixtures.js';
+import { startNextSeason } from './support/seasons.js';
 import { assertFieldError, assertRefusal, startTestServer } from './support/testServer.js';
 
 const server = await startTestServer();
@@ -106,10 +107,7 @@ test("another association's person id is an unknown recipient", async () => {
 
 test("a card of the association's previous season is an unknown recipient", async () => {
   const { association, classmate } = await createCoinSeason(server);
-  await server.database.execute("UPDATE seasons SET status = 'closed' WHERE association_id = $1", [
-    association.id,
-  ]);
-  await association.addSeason();
+  await startNextSeason(association);
   const sender = await association.addPerson('student', { balance: 50 });
   assertRefusal(await postTransfer(sender, classmate, 5), bankRefusals.RECIPIENT_NOT_FOUND);
 });

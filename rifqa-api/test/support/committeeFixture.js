@@ -26,12 +26,3 @@ export function submitExpense(person, fields, headers) {
 export function decideExpense(person, expense, status, note) {
   return person.api.post(`/expenses/${expense.id}/decision`, { status, note });
 }
-
-/** Closes the association's season and activates a new one. */
-export async function startNextSeason(association) {
-  await association.server.database.execute(
-    "UPDATE seasons SET status = 'closed', closed_at = now() WHERE association_id = $1",
-    [association.id],
-  );
-  await association.addSeason();
-}

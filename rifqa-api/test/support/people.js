@@ -6,16 +6,6 @@ export async function createManagedAssociation(server, options) {
   return { association, admin: await association.addPerson('admin') };
 }
 
-/** Closes the fixture's season and returns a new, active one. */
-export async function startNextSeason(association) {
-  const { database, clock } = association.server;
-  await database.execute(
-    `UPDATE seasons SET status = 'closed', closed_at = $3 WHERE (association_id, id) = ($1, $2)`,
-    [association.id, association.season.id, clock.now()],
-  );
-  return association.addSeason({ name: 'Next season' });
-}
-
 /** Reads every page of GET /people. */
 export async function listPeople(caller, query) {
   const people = [];

@@ -48,13 +48,6 @@ export function upsertPresence(executor, { associationId, seasonId, caller, now 
   ]);
 }
 
-export function selectActivity(executor, { associationId, seasonId }, activityId) {
-  return executor.queryRow(
-    'SELECT id, title FROM activities WHERE (association_id, season_id, id) = ($1, $2, $3)',
-    [associationId, seasonId, activityId],
-  );
-}
-
 /** Returns `{ hasApprovedExcuse }`, or null when the person is not a student of the season. */
 export function selectAttendee(executor, { associationId, seasonId }, { activityId, personId }) {
   return executor.queryRow(

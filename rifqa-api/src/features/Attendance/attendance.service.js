@@ -3,6 +3,7 @@ import { attendanceRefusals } from 'rifqa-core/Attendance';
 import { scanRefusals } from 'rifqa-core/Scan';
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
+import { selectActivity } from '../Schedule/schedule.queries.js';
 import * as queries from './attendance.queries.js';
 
 const REFUSALS_BY_CODE = { ...attendanceRefusals, ...scanRefusals };
@@ -19,7 +20,7 @@ export async function markPresent(context, scan) {
 }
 
 export async function listMarks(context, activityId) {
-  requireFound(await queries.selectActivity(context.database, context, activityId));
+  requireFound(await selectActivity(context.database, context, activityId));
   return queries.selectMarks(context.database, context, activityId);
 }
 
@@ -29,9 +30,7 @@ export async function listMarks(context, activityId) {
  */
 export function correctMark(context, markKey, requestedStatus) {
   return context.database.runTransaction(async (transaction) => {
-    const activity = requireFound(
-      await queries.selectActivity(transaction, context, markKey.activityId),
-    );
+    const activity = requireFound(await selectActivity(transaction, context, markKey.activityId));
     const attendee = requireFound(await queries.selectAttendee(transaction, context, markKey));
     const status = attendee.hasApprovedExcuse ? 'excused' : requestedStatus;
     const writeMark = status === 'excused' ? queries.upsertExcusedMark : queries.deleteMark;
