@@ -1,5 +1,5 @@
-import { hasPermission } from 'rifqa-core';
-import { usePerson } from '../../services/accountStore';
+import { usePermission } from '../../services/accountStore';
+import { useWritePermission } from '../../services/seasonStatus';
 import { usePhoneApprovals } from '../Auth/auth.hooks';
 import { usePendingExcuses } from '../Excuses/excuses.hooks';
 import { usePendingOrders } from '../Store/store.hooks';
@@ -9,12 +9,10 @@ import { usePendingOrders } from '../Store/store.hooks';
  * `options` go to each query.
  */
 export function useInboxSections(options) {
-  const person = usePerson();
-  const isSeasonActive = person.seasonStatus === 'active';
   const isEnabled = {
-    phones: hasPermission(person, 'approvePhones'),
-    excuses: isSeasonActive && hasPermission(person, 'decideExcuses'),
-    orders: isSeasonActive && hasPermission(person, 'sellAtCounter'),
+    phones: usePermission('approvePhones'),
+    excuses: useWritePermission('decideExcuses'),
+    orders: useWritePermission('sellAtCounter'),
   };
   const queries = {
     phones: usePhoneApprovals({ ...options, enabled: isEnabled.phones }),

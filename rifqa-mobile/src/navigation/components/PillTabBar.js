@@ -34,7 +34,7 @@ export function PillTabBar({ state, descriptors, navigation }) {
       <View
         role="tablist"
         testID="tab-bar"
-        className="flex-row rounded-full border border-border bg-card px-2"
+        className="flex-row rounded-full border border-muted/25 bg-card px-2"
         style={{ height: TAB_BAR_HEIGHT, ...SHADOWS.floating }}
       >
         {state.routes.map((route, index) => (

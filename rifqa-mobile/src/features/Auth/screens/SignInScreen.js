@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '../../../components/forms/Button';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { Screen } from '../../../components/layout/Screen';
@@ -40,14 +39,13 @@ export function SignInScreen() {
   return (
     <Screen title={t('auth.welcome')} actions={<LanguageSwitch />}>
       <BrandHero caption={t('auth.tagline')} />
-      <View className="w-full max-w-md gap-4 self-center">
-        <SegmentedTabs options={tabOptions} value={tab} onChange={selectTab} />
-        {tab === 'card' ? (
-          <CardSignInForm attempt={attempt} />
-        ) : (
-          <StaffSignInForm attempt={attempt} />
-        )}
-      </View>
+
+      <SegmentedTabs options={tabOptions} value={tab} onChange={selectTab} />
+      {tab === 'card' ? (
+        <CardSignInForm attempt={attempt} />
+      ) : (
+        <StaffSignInForm attempt={attempt} />
+      )}
     </Screen>
   );
 }

@@ -68,7 +68,7 @@ export default function AvatarScene({ avatar, fallback }) {
           </Canvas>
         </View>
         {hasRendered ? (
-          <View className="absolute start-3 top-3">
+          <View className="absolute bottom-3 start-3">
             <Tag tone="muted" icon="swap-horizontal" label={t('avatars.dragHint')} />
           </View>
         ) : (

@@ -6,8 +6,8 @@ import { AppText } from '../../../components/display/AppText';
 import { ColumnChart } from '../../../components/display/ColumnChart';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
-import { useSeason } from '../../Seasons/seasons.hooks';
 
 const MAX_COLUMN_COUNT = 7;
 const RANGES = ['wholeSeason', 'lastDays'];
@@ -17,7 +17,7 @@ export function SupplyCharts({ days }) {
   const { t } = useTranslation();
   const { formatDay, getDay } = useFormatters();
   const today = getDay(useNow(HOUR_MS));
-  const isSeasonActive = useSeason().data?.status === 'active';
+  const isSeasonActive = useIsSeasonWritable();
   const [range, setRange] = useState('wholeSeason');
   const lastTxnDay = days.at(-1).date;
   const lastDay = isSeasonActive && today > lastTxnDay ? today : lastTxnDay;

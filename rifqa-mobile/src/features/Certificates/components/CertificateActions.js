@@ -16,7 +16,7 @@ function OutputButton({ certificates, outputDocument, ...buttonProps }) {
   return (
     <Button
       isCompact
-      className="flex-1"
+      className="shrink grow"
       isBusy={output.isPending}
       onPress={output.mutate}
       {...buttonProps}

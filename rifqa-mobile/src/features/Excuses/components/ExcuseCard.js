@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
+import { ScriptBlock, ScriptText } from '../../../components/display/ScriptBlock';
 import { Tag } from '../../../components/display/Tag';
 import { Card } from '../../../components/layout/Card';
 import { usePerson } from '../../../services/accountStore';
@@ -39,7 +40,9 @@ export function ExcuseCard({ excuse, children }) {
         </View>
       </View>
       <View className="rounded-field bg-background px-3.5 py-2.5">
-        <AppText>{excuse.reason}</AppText>
+        <ScriptBlock text={excuse.reason}>
+          <ScriptText>{excuse.reason}</ScriptText>
+        </ScriptBlock>
       </View>
       {excuse.decidedByName ? (
         <AppText variant="caption" tone="muted">

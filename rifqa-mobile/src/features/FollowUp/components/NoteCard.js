@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { AvatarPortrait } from '../../../components/display/AvatarPortrait';
 import { Icon } from '../../../components/display/Icon';
+import { ScriptBlock, ScriptText } from '../../../components/display/ScriptBlock';
 import { Tag } from '../../../components/display/Tag';
 import { Button } from '../../../components/forms/Button';
 import { IconButton } from '../../../components/forms/IconButton';
@@ -41,7 +42,9 @@ export function NoteCard({ followUp, showsStudent = false }) {
         <Tag label={followUp.category} />
         <Tag tone={isOpen ? 'info' : 'muted'} label={t(`followUp.status.${followUp.status}`)} />
       </View>
-      <AppText>{followUp.note}</AppText>
+      <ScriptBlock text={followUp.note}>
+        <ScriptText>{followUp.note}</ScriptText>
+      </ScriptBlock>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <AppText variant="caption" tone="muted" className="shrink">
           {followUp.supervisorName}

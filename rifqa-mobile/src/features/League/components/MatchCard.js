@@ -19,7 +19,7 @@ export function MatchCard({ match, standings, onPress }) {
   const { formatDay, getDay } = useFormatters();
   const findTeam = (teamId) => standings.find((standing) => standing.teamId === teamId);
   return (
-    <Card onPress={onPress} className="flex-row items-center gap-2">
+    <Card onPress={onPress} className="flex-row items-start gap-2">
       <MatchSide team={findTeam(match.homeTeamId)} />
       <View className="items-center">
         {/* Separate texts keep each score beside its team when the row is mirrored. */}

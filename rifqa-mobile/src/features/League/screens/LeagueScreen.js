@@ -4,6 +4,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { Section } from '../../../components/layout/Section';
 import { useWritePermission } from '../../../services/seasonStatus';
+import { NoTeamsMessage } from '../../Teams/components/NoTeamsMessage';
 import { LeagueTable } from '../components/LeagueTable';
 import { MatchCard } from '../components/MatchCard';
 import { useLeague } from '../league.hooks';
@@ -13,9 +14,11 @@ export function LeagueScreen({ navigation }) {
   const canManage = useWritePermission('manageLeague');
   const leagueQuery = useLeague();
   const standings = leagueQuery.data?.table ?? [];
-  const addAction = canManage
-    ? { icon: 'add', label: t('league.add'), onPress: () => navigation.navigate('MatchForm') }
-    : null;
+  const hasTeams = standings.length > 0;
+  const addAction =
+    canManage && standings.length > 1
+      ? { icon: 'add', label: t('league.add'), onPress: () => navigation.navigate('MatchForm') }
+      : null;
 
   return (
     <ListScreen
@@ -23,12 +26,16 @@ export function LeagueScreen({ navigation }) {
       actions={addAction ? <IconButton isPrimary {...addAction} /> : null}
       query={leagueQuery}
       empty={
-        <StateMessage
-          icon="football-outline"
-          title={t('league.emptyTitle')}
-          message={t('league.emptyMessage')}
-          action={addAction}
-        />
+        hasTeams ? (
+          <StateMessage
+            icon="football-outline"
+            title={t('league.emptyTitle')}
+            message={t('league.emptyMessage')}
+            action={addAction}
+          />
+        ) : (
+          <NoTeamsMessage />
+        )
       }
       renderItem={(match) => (
         <MatchCard
@@ -40,7 +47,7 @@ export function LeagueScreen({ navigation }) {
         />
       )}
     >
-      {standings.length > 0 ? (
+      {hasTeams ? (
         <>
           <LeagueTable standings={standings} />
           <Section title={t('league.results')} />

@@ -6,6 +6,7 @@ import { StateMessage } from '../../../components/feedback/StateMessage';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
 import { useSchedule } from '../schedule.hooks';
 import { DayHeading } from './DayHeading';
@@ -30,7 +31,7 @@ export function Agenda({ renderActivity, emptyState, children, ...frameProps }) 
   const { getDay, timezone } = useFormatters();
   const scheduleQuery = useSchedule();
   const now = useNow(CLOCK_INTERVAL_MS);
-  const [period, setPeriod] = useState('upcoming');
+  const [period, setPeriod] = useState(useIsSeasonWritable() ? 'upcoming' : 'past');
   const [selectedDay, setSelectedDay] = useState(null);
   const today = getDay(now);
   const activities = scheduleQuery.data?.items;

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getReminderDate } from 'rifqa-core/Alerts';
 import { Button } from '../../../components/forms/Button';
-import { useWritePermission } from '../../../services/seasonStatus';
+import { useIsSeasonWritable, useWritePermission } from '../../../services/seasonStatus';
 import { AlertPermissionBanner } from '../../Alerts/components/AlertPermissionBanner';
 import { ReminderToggle } from '../../Alerts/components/AlertToggle';
 import { ActivityRow } from '../components/ActivityRow';
@@ -11,6 +11,7 @@ import { Agenda } from '../components/Agenda';
 
 export function ScheduleScreen({ navigation }) {
   const { t } = useTranslation();
+  const isSeasonWritable = useIsSeasonWritable();
   const canManageSchedule = useWritePermission('manageSchedule');
   const [selectedActivity, setSelectedActivity] = useState(null);
   const manageAction = {
@@ -40,7 +41,11 @@ export function ScheduleScreen({ navigation }) {
             activity={activity}
             now={now}
             onPress={() => setSelectedActivity(activity)}
-            action={getReminderDate(activity, now) ? <ReminderToggle activity={activity} /> : null}
+            action={
+              isSeasonWritable && getReminderDate(activity, now) ? (
+                <ReminderToggle activity={activity} />
+              ) : null
+            }
           />
         )}
       >

@@ -8,8 +8,8 @@ import { ListRow } from '../../../components/layout/ListRow';
 import { ORDER_STATUS_STYLES } from '../orderStatusStyles';
 import { ItemImage } from './ItemImage';
 
-/** Opens the order when pressed. An `action` replaces the status tag. */
-export function OrderRow({ order, subtitle, action }) {
+/** Opens the order when pressed. */
+export function OrderRow({ order, subtitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tone } = ORDER_STATUS_STYLES[order.status];
@@ -18,7 +18,7 @@ export function OrderRow({ order, subtitle, action }) {
       title={describeOrder(order)}
       subtitle={subtitle}
       leading={<ItemImage url={order.imageUrl} />}
-      action={action}
+
       onPress={() => navigation.navigate('Order', { orderId: order.id })}
     >
       <View className="flex-row flex-wrap items-center gap-x-2 pt-0.5">
@@ -28,7 +28,7 @@ export function OrderRow({ order, subtitle, action }) {
           tone={order.status === 'pending' ? 'primary' : 'muted'}
           selectable={false}
         />
-        {action ? null : <Tag tone={tone} label={t(`orders.status.${order.status}`)} />}
+        <Tag tone={tone} label={t(`orders.status.${order.status}`)} />
       </View>
     </ListRow>
   );

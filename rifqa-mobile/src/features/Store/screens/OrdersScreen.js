@@ -8,6 +8,7 @@ import { FilterPills } from '../../../components/forms/FilterPills';
 import { IconButton } from '../../../components/forms/IconButton';
 import { SearchInput } from '../../../components/forms/Input';
 import { ListScreen } from '../../../components/layout/ListScreen';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useDebouncedValue } from '../../../services/time.hooks';
 import { PersonRow } from '../../Participants/components/PersonRow';
 import { StudentLookupSheet } from '../../Scan/components/StudentLookupSheet';
@@ -20,7 +21,8 @@ const SEARCH_QUERY_OPTIONS = { meta: { persist: false }, gcTime: 0 };
 
 export function OrdersScreen() {
   const { t } = useTranslation();
-  const [status, setStatus] = useState('pending');
+  // Closing a season cancels its pending orders.
+  const [status, setStatus] = useState(useIsSeasonWritable() ? 'pending' : 'collected');
   const [codeText, setCodeText] = useState('');
   const [buyer, setBuyer] = useState(null);
   const [isLookupOpen, setIsLookupOpen] = useState(false);

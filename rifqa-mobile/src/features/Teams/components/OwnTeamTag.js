@@ -4,5 +4,5 @@ import { usePerson } from '../../../services/accountStore';
 
 export function OwnTeamTag({ teamId }) {
   const { t } = useTranslation();
-  return usePerson().teamId === teamId ? <Tag icon="star" label={t('teams.myTeam')} /> : null;
+  return usePerson().teamId === teamId ? <Tag label={t('teams.myTeam')} /> : null;
 }

@@ -10,6 +10,7 @@ import { Section } from '../../../components/layout/Section';
 import { Sheet } from '../../../components/layout/Sheet';
 import { useWritePermission } from '../../../services/seasonStatus';
 import { useNow } from '../../../services/time.hooks';
+import { NoTeamsMessage } from '../components/NoTeamsMessage';
 import { PointEntryRow } from '../components/PointEntryRow';
 import { Standings } from '../components/Standings';
 import { TeamPointsForm } from '../components/TeamPointsForm';
@@ -26,10 +27,10 @@ export function RankingScreen() {
     ? { icon: 'add', label: t('teams.addPoints'), onPress: () => setIsAdding(true) }
     : null;
 
-  if (!teamsQuery.data) {
+  if (!teamsQuery.data?.items.length) {
     return (
       <Screen title={t('teams.ranking')}>
-        <QueryView query={teamsQuery} />
+        <QueryView query={teamsQuery}>{() => <NoTeamsMessage />}</QueryView>
       </Screen>
     );
   }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StateMessage } from '../../../components/feedback/StateMessage';
 import { IconButton } from '../../../components/forms/IconButton';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { useFormatters } from '../../../services/formatters';
 import { useIsSeasonWritable } from '../../../services/seasonStatus';
+import { NoTeamsMessage } from '../components/NoTeamsMessage';
 import { TeamCrest } from '../components/TeamCrest';
 import { useTeams } from '../teams.hooks';
 
@@ -14,21 +14,17 @@ export function TeamsScreen({ navigation }) {
   const isSeasonWritable = useIsSeasonWritable();
   const teamsQuery = useTeams();
   const openForm = (teamId) => navigation.navigate('TeamForm', { teamId });
-  const addAction = { icon: 'add', label: t('teams.add'), onPress: openForm };
 
   return (
     <ListScreen
       title={t('teams.title')}
-      actions={isSeasonWritable ? <IconButton isPrimary {...addAction} /> : null}
-      query={teamsQuery}
-      empty={
-        <StateMessage
-          icon="flag-outline"
-          title={t('teams.emptyTitle')}
-          message={t('teams.emptyMessage')}
-          action={isSeasonWritable ? addAction : null}
-        />
+      actions={
+        isSeasonWritable ? (
+          <IconButton isPrimary icon="add" label={t('teams.add')} onPress={openForm} />
+        ) : null
       }
+      query={teamsQuery}
+      empty={<NoTeamsMessage />}
       renderItem={(team) => (
         <ListRow
           title={team.name}
