@@ -9,6 +9,7 @@ export const attendanceFeature = {
       titleKey: 'attendance.title',
       icon: 'checkmark-done',
       permission: 'staff',
+      needsSeason: true,
       getComponent: () => require('./screens/RollCallsScreen').RollCallsScreen,
     },
     {
@@ -16,6 +17,7 @@ export const attendanceFeature = {
       path: 'roll/:activityId',
       titleKey: 'attendance.title',
       permission: 'staff',
+      needsSeason: true,
       getComponent: () => require('./screens/RollScreen').RollScreen,
     },
     {
@@ -23,6 +25,7 @@ export const attendanceFeature = {
       path: 'roll/:activityId/headcount',
       titleKey: 'attendance.headcount.title',
       permission: 'takeAttendance',
+      needsActiveSeason: true,
       getComponent: () => require('./screens/HeadcountScreen').HeadcountScreen,
     },
     {

@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasPermission } from 'rifqa-core';
 import { attendanceRefusals, buildRoll, mergeMarks } from 'rifqa-core/Attendance';
-import { useAccountStore, usePerson } from '../../services/accountStore';
+import { usePerson } from '../../services/accountStore';
 import { useApi, useApiMutation, useApiQuery } from '../../services/api.hooks';
 import { useIsOnline } from '../../services/connectivity';
 import { useServices } from '../../services/servicesContext';
@@ -17,17 +16,6 @@ const NO_MARKS = { items: [], requestedAt: 0 };
 
 export function useAttendanceCounts() {
   return useApiQuery('/attendance/counts');
-}
-
-/** False before the first season, after its close, and while an admin reads another season. */
-export function useIsSeasonRunning() {
-  const isCurrentSeason = useAccountStore((state) => state.viewedSeason === null);
-  return usePerson().seasonStatus === 'active' && isCurrentSeason;
-}
-
-export function useCanTakeAttendance() {
-  const person = usePerson();
-  return useIsSeasonRunning() && hasPermission(person, 'takeAttendance');
 }
 
 /** Returns this association's `{ pending, refused }` scans. */

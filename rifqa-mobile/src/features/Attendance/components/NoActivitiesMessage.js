@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { usePermission } from '../../../services/accountStore';
-import { useIsSeasonRunning } from '../attendance.hooks';
+import { useWritePermission } from '../../../services/seasonStatus';
 
 export function NoActivitiesMessage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canManageSchedule = usePermission('manageSchedule');
-  const isSeasonRunning = useIsSeasonRunning();
+  const canManageSchedule = useWritePermission('manageSchedule');
   const addAction = {
     icon: 'add',
     label: t('attendance.addActivity'),
@@ -19,7 +17,7 @@ export function NoActivitiesMessage() {
       icon="calendar-outline"
       title={t('attendance.noActivitiesTitle')}
       message={t('attendance.noActivitiesMessage')}
-      action={canManageSchedule && isSeasonRunning ? addAction : undefined}
+      action={canManageSchedule ? addAction : undefined}
     />
   );
 }

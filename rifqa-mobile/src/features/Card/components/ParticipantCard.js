@@ -8,13 +8,14 @@ import { CodeText } from '../../../components/display/CodeText';
 import { QrCode } from '../../../components/display/QrCode';
 import { Tag } from '../../../components/display/Tag';
 import { useTheme } from '../../../components/layout/ThemedRoot';
-import { SHADOWS } from '../../../constants/theme';
+import { MAX_FONT_SCALE, SHADOWS } from '../../../constants/theme';
 
 const MIN_QR_SIZE = 160;
 const MAX_QR_SIZE = 250;
 // The space that the header, the Offline bar, the tab bar and the rest of the card take.
 const RESERVED_WIDTH = 120;
-const RESERVED_HEIGHT = 410;
+const RESERVED_HEIGHT = 240;
+const RESERVED_TEXT_HEIGHT = 170;
 const MIN_HEIGHT_FOR_STACKED_LAYOUT = 790;
 
 const STARS = [
@@ -68,10 +69,12 @@ function CardHolder({ person, isStacked }) {
 /** The student's card, sized so that the whole QR is visible without scrolling. */
 export function ParticipantCard({ person, token }) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const safeHeight = height - insets.top - insets.bottom;
-  const fittingSize = Math.min(width - RESERVED_WIDTH, safeHeight - RESERVED_HEIGHT, MAX_QR_SIZE);
+  const reservedHeight =
+    RESERVED_HEIGHT + RESERVED_TEXT_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
+  const fittingSize = Math.min(width - RESERVED_WIDTH, safeHeight - reservedHeight, MAX_QR_SIZE);
 
   return (
     <View

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { Tag } from '../../../components/display/Tag';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -27,9 +28,14 @@ function CardView({ person, token, status }) {
   return (
     <>
       <ParticipantCard person={person} token={token} />
-      <AppText variant="caption" tone="muted" align="center">
-        {t(`card.hints.${status}`)}
-      </AppText>
+      <View>
+        <AppText variant="label" align="center">
+          {person.associationName}
+        </AppText>
+        <AppText variant="caption" tone="muted" align="center">
+          {t(`card.hints.${status}`)}
+        </AppText>
+      </View>
     </>
   );
 }
@@ -54,7 +60,6 @@ export function MyCardScreen() {
   return (
     <Screen
       title={t('card.title')}
-      subtitle={person.associationName}
       actions={<Tag label={t(`card.statuses.${status}`)} {...STATUS_TAGS[status]} />}
     >
       <QueryView query={tokenQuery}>

@@ -38,14 +38,16 @@ export function GateResult({ result, mark }) {
           </View>
         ) : null}
         <View className="flex-1">
+          <View className="flex-row items-center gap-1.5">
+            <Icon name={icon} tone={tone} size={28} />
+            <AppText variant="strong" tone={tone} className="flex-1">
+              {message}
+            </AppText>
+          </View>
           <AppText variant="heading" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="strong" tone={tone}>
-            {message}
-          </AppText>
         </View>
-        <Icon name={icon} tone={tone} size={44} />
       </View>
       {mark ? (
         <View className="flex-row flex-wrap gap-1.5">

@@ -12,7 +12,8 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { QrScanner } from '../../../components/scanner/QrScanner';
 import { usePermission } from '../../../services/accountStore';
 import { playHaptic } from '../../../services/haptics';
-import { useIsSeasonRunning, useMarkPresent, useRoll } from '../../Attendance/attendance.hooks';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
+import { useMarkPresent, useRoll } from '../../Attendance/attendance.hooks';
 import { UnsentScansLink } from '../../Attendance/components/UnsentScansLink';
 import { describeMarkResult, showMarkToast } from '../../Attendance/markFeedback';
 import { useActivitySelection } from '../activitySelection';
@@ -203,7 +204,7 @@ export function ScanScreen({ navigation }) {
     label: t('scan.openSeasons'),
     onPress: () => navigation.navigate('Seasons'),
   };
-  if (useIsSeasonRunning()) return <CardScanner />;
+  if (useIsSeasonWritable()) return <CardScanner />;
   return (
     <Screen title={t('scan.title')}>
       <UnsentScansLink />
