@@ -29,7 +29,10 @@ i18n.use(initReactI18next).init({
 });
 
 for (const [language, bundles] of Object.entries(BUNDLES_BY_LANGUAGE)) {
-  for (const bundle of bundles) i18n.addResourceBundle(language, 'translation', bundle, true);
+  for (const bundle of bundles) {
+    // A deep merge, since every feature adds to shared keys such as `refusals`.
+    i18n.addResourceBundle(language, 'translation', bundle, true, false, { skipCopy: true });
+  }
 }
 
 function getDeviceLanguage() {

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useRef, useState } from 'react';
 import { createQueryPersister } from './queryPersister';
@@ -22,6 +22,11 @@ function createQueryClient() {
   });
 }
 
+/** Mounts screens with their cached data, instead of rendering a loading state first. */
+function RestoreGuard({ children }) {
+  return useIsRestoring() ? null : children;
+}
+
 function PersistedCacheProvider({ client, accountId, seasonId, children }) {
   const [persister] = useState(() => createQueryPersister(accountId, seasonId));
   const cachedSeasonIdRef = useRef(seasonId);
@@ -39,7 +44,7 @@ function PersistedCacheProvider({ client, accountId, seasonId, children }) {
       client={client}
       persistOptions={{ persister, maxAge: Infinity, dehydrateOptions: DEHYDRATE_OPTIONS }}
     >
-      {children}
+      <RestoreGuard>{children}</RestoreGuard>
     </PersistQueryClientProvider>
   );
 }
