@@ -29,7 +29,7 @@ function RemainingCard({ label, icon, tone, limit, used }) {
             {t('allowance.usage', { used: formatInteger(used), limit: formatInteger(limit) })}
           </AppText>
         </View>
-        <AppText variant="display" tone={remaining > 0 ? tone : 'danger'}>
+        <AppText variant="title" tone={remaining > 0 ? tone : 'danger'}>
           {formatInteger(remaining)}
         </AppText>
       </View>

@@ -46,12 +46,12 @@ export function ExpenseFormScreen({ navigation }) {
         <Banner tone="coin" icon="warning" message={t('expenses.exceedsBudget')} />
       ) : null}
       <TextField form={form} name="description" label={t('finance.description')} />
-      <ImageField form={form} name="invoice" label={t('expenses.invoicePhoto')} />
       <Banner
         icon="shield-checkmark"
         title={t('expenses.photoRule')}
         message={t('expenses.photoRuleDetail')}
       />
+      <ImageField form={form} name="invoice" label={t('expenses.invoicePhoto')} />
     </FormScreen>
   );
 }

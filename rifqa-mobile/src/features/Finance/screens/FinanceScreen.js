@@ -13,6 +13,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { Section } from '../../../components/layout/Section';
 import { usePerson } from '../../../services/accountStore';
 import { useFormatters } from '../../../services/formatters';
+import { useIsSeasonWritable } from '../../../services/seasonStatus';
 import { useCoinSupply } from '../../Bank/bank.hooks';
 import { CommitteeRow } from '../../Committees/components/CommitteeRow';
 import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
@@ -76,6 +77,7 @@ function FinanceSummary({ summary, period }) {
   const navigation = useNavigation();
   const { formatRiyals } = useFormatters();
   const hasSeason = usePerson().seasonId !== null;
+  const isSeasonWritable = useIsSeasonWritable();
   const pendingCount = summary.committees.reduce(
     (total, committee) => total + committee.pendingCount,
     0,
@@ -97,7 +99,7 @@ function FinanceSummary({ summary, period }) {
           value: formatRiyals(balance),
         }))}
       />
-      {pendingCount > 0 ? (
+      {isSeasonWritable && pendingCount > 0 ? (
         <ListRow
           title={t('expenses.awaiting')}
           leading={<IconBadge icon="receipt" tone="coin" />}

@@ -17,6 +17,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { DOCUMENT_MIME_TYPES, pickDocument } from '../../../services/filePicker';
 import { useFormatters } from '../../../services/formatters';
 import { showErrorToast } from '../../../services/toast';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
 import { ReversalSheet } from '../components/ReversalSheet';
 import { DIRECTION_STYLES } from '../directionStyles';
 import { useAttachLedgerDocument, useLedgerEntry } from '../finance.hooks';
@@ -76,7 +77,8 @@ function LedgerEntryDetails({ entry }) {
   const { t } = useTranslation();
   const { formatRiyals, formatDay, formatHijriDay, formatDateTime } = useFormatters();
   const [isReversing, setIsReversing] = useState(false);
-  const isCorrectable = !entry.reversalId && !entry.reversalOfId && !entry.isFrozen;
+  const isCorrectable =
+    useIsCurrentSeason() && !entry.reversalId && !entry.reversalOfId && !entry.isFrozen;
 
   return (
     <Screen title={t('finance.entry')}>

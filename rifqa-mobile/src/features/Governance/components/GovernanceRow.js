@@ -20,7 +20,7 @@ export function GovernanceRow({ item }) {
   return (
     <ListRow
       title={item.title}
-      subtitle={`${t(`governance.kinds.${item.kind}`)} · ${formatDay(item.date)}`}
+      subtitle={`${t(`governance.kinds.${item.kind}`)} · ${formatDay(item.date, 'd MMM yyyy')}`}
       leading={<IconBadge {...KIND_STYLES[item.kind]} />}
       onPress={() => navigation.push('GovernanceItem', { itemId: item.id })}
     >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { hasPermission } from 'rifqa-core';
+import { canManagePerson } from 'rifqa-core/Participants';
 import { IconBadge } from '../../../components/display/IconBadge';
 import { ListRow } from '../../../components/layout/ListRow';
 import { Section } from '../../../components/layout/Section';
@@ -24,7 +25,8 @@ const MANAGEMENT_LINKS = [
     screenName: 'SupervisorLimits',
     icon: 'options',
     permission: 'manageLimits',
-    appliesTo: (person) => person.role === 'supervisor' && person.seasonId !== null,
+    appliesTo: (person, viewer) =>
+      person.role === 'supervisor' && person.seasonId !== null && viewer.seasonStatus === 'active',
   },
   {
     screenName: 'PersonPermissions',
@@ -36,7 +38,8 @@ const MANAGEMENT_LINKS = [
     screenName: 'PersonalData',
     icon: 'shield-checkmark',
     permission: 'managePeople',
-    appliesTo: () => true,
+    appliesTo: (person, viewer) =>
+      hasPermission(viewer, 'exportData') || canManagePerson(viewer, person),
   },
 ];
 
@@ -47,7 +50,7 @@ export function PersonLinks({ person }) {
   const viewer = usePerson();
   const isCurrentSeason = useIsCurrentSeason();
   const links = [...RECORD_LINKS, ...(isCurrentSeason ? MANAGEMENT_LINKS : [])].filter(
-    (link) => link.appliesTo(person) && hasPermission(viewer, link.permission),
+    (link) => link.appliesTo(person, viewer) && hasPermission(viewer, link.permission),
   );
   if (links.length === 0) return null;
   return (
