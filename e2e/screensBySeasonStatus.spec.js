@@ -37,3 +37,21 @@ test("a closed season's store item is readable but not for sale", async ({
   await expect(findText(page, 'This season has ended')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Buy' })).toHaveCount(0);
 });
+
+test('More omits the counter while an admin reads a past season', async ({
+  association,
+  openApp,
+}) => {
+  const pastSeasonId = association.season.id;
+  await closeSeason(association);
+  await association.addSeason();
+  const page = await openApp({
+    person: await association.addPerson('admin'),
+    path: `season/${pastSeasonId}`,
+  });
+  await clickControl(page, 'Browse this season');
+  await expect(page.getByRole('button', { name: 'Current season' }).first()).toBeVisible();
+  await clickControl(page, 'More', 'tab');
+  await expect(page.getByRole('button', { name: 'League' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Counter' })).toHaveCount(0);
+});

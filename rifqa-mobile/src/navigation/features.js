@@ -43,6 +43,7 @@ import { violationsFeature } from '../features/Violations/violations.feature';
  *   may add a shorter `tabTitleKey` and a `TabBadge` component.
  * - The navigator replaces a screen with `needsSeason: true` while the person has no season, and
  *   one with `needsActiveSeason: true` also while their season is closed.
+ * - More omits a tile with `needsCurrentSeason: true` while an admin reads a past season.
  * - `accountComponents` stay mounted above the navigator while an account is active.
  */
 export const FEATURES = [

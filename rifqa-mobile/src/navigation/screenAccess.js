@@ -18,10 +18,12 @@ export function listPermittedScreens(person) {
 }
 
 /** Returns the non-empty sections of the More tab, without the screens that have a tab. */
-export function listMenuSections(person) {
+export function listMenuSections(person, { isCurrentSeason }) {
   const { tabNames, menuSections } = ROLE_LAYOUTS[person.role];
   const isListed = (screen) =>
-    hasPermission(person, screen.permission) && !tabNames.includes(screen.name);
+    hasPermission(person, screen.permission) &&
+    !tabNames.includes(screen.name) &&
+    (isCurrentSeason || !screen.needsCurrentSeason);
   return menuSections
     .map((section) => ({
       ...section,

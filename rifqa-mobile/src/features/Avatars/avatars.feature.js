@@ -6,6 +6,7 @@ export const avatarsFeature = {
       titleKey: 'avatars.title',
       icon: 'happy',
       permission: 'member',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/AvatarEditorScreen').AvatarEditorScreen,
     },
   ],

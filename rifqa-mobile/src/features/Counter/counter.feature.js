@@ -7,6 +7,7 @@ export const counterFeature = {
       icon: 'storefront',
       permission: 'sellAtCounter',
       needsActiveSeason: true,
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/CounterScreen').CounterScreen,
     },
   ],

@@ -7,6 +7,7 @@ export const guestsFeature = {
       icon: 'ticket',
       permission: 'inviteGuests',
       needsSeason: true,
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/GuestCodesScreen').GuestCodesScreen,
     },
     {

@@ -16,6 +16,7 @@ export const scheduleFeature = {
       icon: 'calendar-number',
       permission: 'manageSchedule',
       needsActiveSeason: true,
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/ScheduleAdminScreen').ScheduleAdminScreen,
     },
     {

@@ -24,6 +24,7 @@ export const violationsFeature = {
       titleKey: 'violationTypes.title',
       icon: 'hand-left',
       permission: 'manageLimits',
+      needsCurrentSeason: true,
       getComponent: () => require('./screens/ViolationTypesScreen').ViolationTypesScreen,
     },
     {

@@ -6,15 +6,17 @@ import { GreetingHeader } from '../../components/layout/GreetingHeader';
 import { Screen } from '../../components/layout/Screen';
 import { Section } from '../../components/layout/Section';
 import { TileGrid } from '../../components/layout/TileGrid';
+import { useIsCurrentSeason } from '../../features/Seasons/seasons.hooks';
 import { usePerson } from '../../services/accountStore';
 import { listMenuSections } from '../screenAccess';
 
 export function MoreScreen({ navigation }) {
   const { t } = useTranslation();
   const person = usePerson();
+  const isCurrentSeason = useIsCurrentSeason();
   return (
     <Screen header={<GreetingHeader />}>
-      {listMenuSections(person).map(({ key, tone, screens }) => (
+      {listMenuSections(person, { isCurrentSeason }).map(({ key, tone, screens }) => (
         <Section key={key} title={t(`navigation.sections.${key}`)}>
           <TileGrid>
             {screens.map(({ name, icon, titleKey }) => (

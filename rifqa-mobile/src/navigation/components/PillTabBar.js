@@ -4,6 +4,9 @@ import { Icon } from '../../components/display/Icon';
 import { useBottomMargin } from '../../components/layout/ScreenFrame';
 import { SHADOWS, TAB_BAR_HEIGHT } from '../../constants/theme';
 
+// Above this font scale, five labels do not fit in a window that is 360 wide.
+const MAX_LABEL_SCALE = 1.15;
+
 function TabButton({ options: { title, icon, TabBadge }, isActive, onPress }) {
   const tone = isActive ? 'primary' : 'muted';
   return (
@@ -20,7 +23,15 @@ function TabButton({ options: { title, icon, TabBadge }, isActive, onPress }) {
         <Icon name={isActive ? icon : `${icon}-outline`} tone={tone} />
         {TabBadge ? <TabBadge /> : null}
       </View>
-      <AppText variant="tag" tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText
+        variant="tag"
+        tone={tone}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="px-0.5"
+      >
         {title}
       </AppText>
     </Pressable>

@@ -1,11 +1,12 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { MINUTE_MS } from 'rifqa-core';
-import { useAccountStore, usePerson } from '../../../services/accountStore';
+import { usePerson } from '../../../services/accountStore';
 import { useApiQuery } from '../../../services/api.hooks';
 import { useHasHydrated } from '../../../services/persistedStore';
 import { useServices } from '../../../services/servicesContext';
 import { useSchedule } from '../../Schedule/schedule.hooks';
+import { useIsCurrentSeason } from '../../Seasons/seasons.hooks';
 import { fetchAlertSources } from '../alertRefresh';
 import { syncAlerts, syncAlertsOnChange } from '../alertScheduler';
 import { saveActivities, saveSeason, useAlertStore } from '../alertStore';
@@ -63,7 +64,7 @@ function SourceSync({ accountId }) {
 export function AlertSync() {
   const { notifier } = useServices();
   const person = usePerson();
-  const isCurrentSeason = useAccountStore((state) => state.viewedSeason === null);
+  const isCurrentSeason = useIsCurrentSeason();
   const hasHydrated = useHasHydrated(useAlertStore);
   const [hasLaunched, setHasLaunched] = useState(false);
 

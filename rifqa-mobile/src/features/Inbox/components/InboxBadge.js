@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { formatItemCount, useInboxSections } from '../inbox.hooks';
 
-const POLL_INTERVAL_MS = 20_000;
+const POLL_INTERVAL_MS = 60_000;
 
-/** The tab's count. It is always mounted, so its polling also keeps the Inbox screen current. */
+/** The tab's count. It is always mounted, also at a gate with poor signal, so it polls slowly. */
 export function InboxBadge() {
   const countText = formatItemCount(useInboxSections({ refetchInterval: POLL_INTERVAL_MS }));
   if (!countText) return null;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../components/feedback/QueryView';
@@ -12,6 +13,7 @@ import { PendingExcuseCard } from '../../Excuses/components/PendingExcuseCard';
 import { PendingOrderRow } from '../../Store/components/PendingOrderRow';
 import { formatItemCount, useInboxSections } from '../inbox.hooks';
 
+const POLL_INTERVAL_MS = 20_000;
 const ITEM_RENDERERS = {
   phones: (approval) => <PhoneApprovalRow approval={approval} />,
   excuses: (excuse) => <PendingExcuseCard excuse={excuse} />,
@@ -49,7 +51,8 @@ function buildRows(sections) {
 export function InboxScreen({ navigation }) {
   const { t } = useTranslation();
   const canDecideExcuses = usePermission('decideExcuses');
-  const sections = useInboxSections();
+  const isFocused = useIsFocused();
+  const sections = useInboxSections({ refetchInterval: isFocused ? POLL_INTERVAL_MS : false });
   const [selectedKind, setSelectedKind] = useState(null);
   const filledSections = sections.filter(({ items }) => items.length > 0);
   const selectedSection = filledSections.find(({ kind }) => kind === selectedKind);
