@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { SHADOWS } from '../../constants/theme';
 import { useAccountStore } from '../../services/accountStore';
@@ -32,6 +33,7 @@ export function confirmAction(options) {
 
 export function ConfirmDialogHost() {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const dialog = useDialogStore((state) => state.dialog);
   const accountId = useAccountStore((state) => state.activeAccountId);
   // A question must not outlive the account that was asked.
@@ -49,23 +51,29 @@ export function ConfirmDialogHost() {
 
   return (
     <DialogLayer label={title} onDismiss={() => closeDialog(false)}>
-      <ScrollView contentContainerClassName="grow items-center justify-center p-5">
+      <View
+        className="flex-1 items-center justify-center p-5"
+        style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+      >
         <View
-          className="w-full max-w-sm gap-3 rounded-dialog border border-border bg-card p-6"
+          className="w-full max-w-sm shrink gap-2 rounded-dialog border border-border bg-card px-5 pb-4 pt-6"
           style={SHADOWS.floating}
         >
-          <View className="items-center">
-            <IconBadge icon={icon} tone={tone} size={68} />
-          </View>
-          <AppText role="heading" variant="heading" align="center">
-            {title}
-          </AppText>
-          {message ? (
-            <AppText tone="muted" align="center">
-              {message}
+          {/* Only the text scrolls, so that both buttons stay in view on a small phone. */}
+          <ScrollView className="grow-0" contentContainerClassName="gap-3">
+            <View className="items-center">
+              <IconBadge icon={icon} tone={tone} size={68} />
+            </View>
+            <AppText role="heading" variant="heading" align="center">
+              {title}
             </AppText>
-          ) : null}
-          {content}
+            {message ? (
+              <AppText tone="muted" align="center">
+                {message}
+              </AppText>
+            ) : null}
+            {content}
+          </ScrollView>
           <Button
             className="mt-2"
             label={confirmLabel}
@@ -74,7 +82,7 @@ export function ConfirmDialogHost() {
           />
           <Button label={cancelLabel} variant="plain" onPress={() => closeDialog(false)} />
         </View>
-      </ScrollView>
+      </View>
     </DialogLayer>
   );
 }
