@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { XLSX_MIME_TYPE } from 'rifqa-core/Reports';
 import { recordAudit } from '../../utils/auditLog.js';
 import { FileResponse } from '../../utils/fileResponse.js';
@@ -9,23 +10,31 @@ import { selectAttendanceDays, selectSeasonCounts } from '../Overview/overview.q
 import { selectSeason } from '../Seasons/seasons.queries.js';
 import { selectTeams } from '../Teams/teams.queries.js';
 import { EXPORT_SHEETS } from './exportSheets.js';
+import { writeExportFile } from './exportWriter.js';
 import { readExportBatches, selectSeasonTotals } from './reports.queries.js';
-import { writeWorkbook } from './workbook.js';
 
-export function buildExport(context, kind, language) {
-  const sheet = EXPORT_SHEETS[kind];
+// An export holds a pooled connection and a child process for seconds.
+const EXPORT_CONCURRENCY = 2;
+
+const queueExport = pLimit(EXPORT_CONCURRENCY);
+
+function runExport(context, kind, language) {
   return context.database.runTransaction(async (transaction) => {
-    const content = await writeWorkbook(
-      sheet,
+    const content = await writeExportFile(
+      kind,
       language,
       readExportBatches(transaction, context, kind),
     );
     await recordAudit(transaction, context, {
       action: 'export.downloaded',
-      details: { label: sheet.title[language] },
+      details: { label: EXPORT_SHEETS[kind].title[language] },
     });
     return new FileResponse({ content, contentType: XLSX_MIME_TYPE, fileName: `${kind}.xlsx` });
   });
+}
+
+export function buildExport(context, kind, language) {
+  return queueExport(() => runExport(context, kind, language));
 }
 
 export async function getSeasonReport(context) {

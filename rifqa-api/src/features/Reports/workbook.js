@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 import { buffer as readBuffer } from 'node:stream/consumers';
+import ExcelJS from 'exceljs';
 
 // The '@' format keeps a cell that starts with "=" as text even after it is edited.
 const COLUMN_TYPES = {
@@ -18,8 +19,6 @@ function toCellValue({ key, type, valueLabels }, row, language) {
 
 /** Returns an xlsx file of one sheet. `batches` is an async iterable of arrays of rows. */
 export async function writeWorkbook({ title, columns }, language, batches) {
-  // Loaded on first use: most processes never export.
-  const { default: ExcelJS } = await import('exceljs');
   const stream = new PassThrough();
   const contentPromise = readBuffer(stream);
   const workbook = new ExcelJS.stream.xlsx.WorkbookWriter({
