@@ -10,6 +10,8 @@ test("a reload stays on the screen, and the browser's Back leaves it", async ({
   await expect(page).toHaveURL('/app/teams');
   await page.reload();
   await expect(findText(page, 'No teams yet')).toBeVisible();
+  // The navigator sets the title in the effect pass that also subscribes to the history.
+  await expect(page).toHaveTitle(/^Teams/);
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'More', selected: true })).toBeVisible();
 });
