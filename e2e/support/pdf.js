@@ -35,7 +35,7 @@ export function readPageTexts(pdfPath) {
 }
 
 /** Resolves to one page as a PNG. */
-export function renderPage(pdfPath, { pageIndex = 0, dpi = 150 } = {}) {
+function renderPage(pdfPath, { pageIndex = 0, dpi = 150 } = {}) {
   return readPdf(pdfPath, async (pdfDocument) => {
     const options = { scale: dpi / POINTS_PER_INCH, render: encodePng };
     return (await pdfDocument.getPage(pageIndex).render(options)).data;

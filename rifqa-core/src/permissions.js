@@ -45,7 +45,7 @@ const ABILITY_ROLES = {
 const PERMISSION_ROLES = { ...ROLE_PERMISSIONS, ...ABILITY_ROLES };
 
 export const ABILITIES = Object.keys(ABILITY_ROLES);
-export const PERMISSIONS = ['anyone', 'committee', ...Object.keys(PERMISSION_ROLES)];
+export const PERMISSION_NAMES = ['anyone', 'committee', ...Object.keys(PERMISSION_ROLES)];
 
 export function listRoleAbilities(role) {
   return ABILITIES.filter((ability) => ABILITY_ROLES[ability].includes(role));

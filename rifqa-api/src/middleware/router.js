@@ -1,5 +1,5 @@
 import express from 'express';
-import { commonRefusals, hasPermission, PERMISSIONS, RefusalError } from 'rifqa-core';
+import { commonRefusals, hasPermission, PERMISSION_NAMES, RefusalError } from 'rifqa-core';
 import { FileResponse } from '../utils/fileResponse.js';
 import { createAuthenticator } from './authentication.js';
 import { readIdempotency } from './idempotency.js';
@@ -9,7 +9,7 @@ import { queueUpload } from './uploadQueue.js';
 import { readInput } from './validation.js';
 
 function assertRouteDeclaration({ method, path, permission }) {
-  if (!PERMISSIONS.includes(permission)) {
+  if (!PERMISSION_NAMES.includes(permission)) {
     throw new Error(`Route ${method} ${path} declares unknown permission "${permission}"`);
   }
 }
@@ -47,7 +47,7 @@ function createRouteHandler(route, { database, clock, authenticate }) {
 
 /**
  * Mounts the route table. A route is an object with:
- * - `method`, `path`, `summary`, and `permission` (one of PERMISSIONS)
+ * - `method`, `path`, `summary`, and `permission` (one of PERMISSION_NAMES)
  * - `params`, `query`, `body`: zod schemas. Without `params`, every path parameter is a UUID.
  * - `upload`: `{ field, required }` for a multipart file
  * - `status`: the success status. The default is 200, or 204 when `handle` returns undefined.

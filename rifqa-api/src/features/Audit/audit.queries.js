@@ -1,5 +1,5 @@
 import { DEFAULT_TIMEZONE, normalizeSearchText } from 'rifqa-core';
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const SELECT_AUDIT_ENTRIES = `
   SELECT entry.seq, entry.action, entry.target_id, entry.details, entry.created_at,
@@ -19,7 +19,7 @@ const SELECT_AUDIT_ENTRIES = `
       OR (SELECT bool_and(strpos(concat_ws(' ', actor.search_name, person.search_name), word) > 0)
           FROM unnest($9::text[]) word))
   ORDER BY entry.seq DESC
-  LIMIT ${PAGE_SIZE + 1}`;
+  LIMIT ${ROWS_PER_PAGE + 1}`;
 
 export function selectAuditEntries(executor, { associationId, season }, filters) {
   const { cursor, action, actorId, fromDay, toDay, search } = filters;

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from 'rifqa-core';
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 // What one student may see of another.
 const CLASSMATE_COLUMNS = `
@@ -27,7 +27,7 @@ export async function selectActiveStudentIds(executor, { associationId, seasonId
   return rows.map((row) => row.id);
 }
 
-/** Returns at most PAGE_SIZE matches: the caller's latest recipients first, then teammates. */
+/** Returns at most ROWS_PER_PAGE matches: the caller's latest recipients first, then teammates. */
 export function selectClassmates(executor, { associationId, seasonId, caller }, searchText) {
   return executor.queryRows(
     `WITH last_transfer AS (
@@ -43,7 +43,7 @@ export function selectClassmates(executor, { associationId, seasonId, caller }, 
        )
      ORDER BY array_position(ARRAY(SELECT to_id FROM last_transfer ORDER BY seq DESC), person.id),
               (team.id = $4) IS TRUE DESC, person.search_name, person.id
-     LIMIT ${PAGE_SIZE}`,
+     LIMIT ${ROWS_PER_PAGE}`,
     [associationId, seasonId, caller.id, caller.teamId, normalizeSearchText(searchText).split(' ')],
   );
 }

@@ -1,6 +1,6 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
-const NEWEST_PAGE = `ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}`;
+const NEWEST_PAGE = `ORDER BY seq DESC LIMIT ${ROWS_PER_PAGE + 1}`;
 
 const TXN_COLUMNS = `
   id, seq, season_id, kind, from_id, to_id, amount, fee, by_id AS by, note, refund_of_id,

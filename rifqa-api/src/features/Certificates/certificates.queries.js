@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 // The posts of a batch share their wording, so they form one group. An emptied batch has no row.
 const SELECT_BATCHES = `
@@ -19,7 +19,7 @@ const FROM_SEASON_STUDENTS = `
 
 export function selectBatches(executor, { associationId, seasonId }, cursor) {
   return executor.queryRows(
-    `${SELECT_BATCHES} AND batch.seq < $3 ORDER BY batch.seq DESC LIMIT ${PAGE_SIZE + 1}`,
+    `${SELECT_BATCHES} AND batch.seq < $3 ORDER BY batch.seq DESC LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, getSeqBound(cursor)],
   );
 }

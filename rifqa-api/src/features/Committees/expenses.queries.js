@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 /** An expense is over budget when it and the unrejected expenses before it exceed the budget. */
 const SELECT_EXPENSES = `
@@ -26,7 +26,7 @@ export function selectExpenses(executor, { associationId, seasonId }, filter) {
        AND ($4::text IS NULL OR expense.status = $4)
        AND expense.seq < $5
      ORDER BY expense.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, filter.committeeId, filter.status, getSeqBound(filter.cursor)],
   );
 }

@@ -4,7 +4,12 @@ import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { recordAudit } from '../../utils/auditLog.js';
 import { toPage } from '../../utils/pagination.js';
 import { requireFound } from '../../utils/requireFound.js';
-import { deleteFile, insertFile, loadFileResponse, prepareImage } from '../Files/files.service.js';
+import {
+  deleteStoredFile,
+  insertFile,
+  loadFileResponse,
+  prepareImage,
+} from '../Files/files.service.js';
 import { insertLedgerEntry } from '../Finance/finance.queries.js';
 import * as queries from './expenses.queries.js';
 
@@ -105,7 +110,7 @@ export function withdrawExpense(context, expenseId) {
     assertUndecided(expense);
 
     await queries.deleteExpense(transaction, context, expenseId);
-    await deleteFile(transaction, context, expense.invoiceFileId);
+    await deleteStoredFile(transaction, context, expense.invoiceFileId);
     await auditExpense(transaction, context, expense, { action: 'expense.withdrawn' });
   });
 }

@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 export function selectPrizes(executor, { associationId, seasonId }, { cursor }) {
   return executor.queryRows(
@@ -12,7 +12,7 @@ export function selectPrizes(executor, { associationId, seasonId }, { cursor }) 
      WHERE (prize.association_id, prize.season_id, prize.kind) = ($1, $2, 'grant')
        AND prize.committee_id IS NOT NULL AND prize.seq < $3
      ORDER BY prize.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, getSeqBound(cursor)],
   );
 }

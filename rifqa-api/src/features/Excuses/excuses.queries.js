@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const MAX_PENDING_ROWS = 200;
 
@@ -27,7 +27,7 @@ export function lockExcuse(transaction, { associationId, seasonId }, excuseId) {
 export function selectOwnExcuses(executor, { associationId, seasonId, caller }, { cursor }) {
   return executor.queryRows(
     `${SELECT_EXCUSES} AND excuse.person_id = $3 AND excuse.seq < $4
-     ORDER BY excuse.seq DESC LIMIT ${PAGE_SIZE + 1}`,
+     ORDER BY excuse.seq DESC LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, caller.id, getSeqBound(cursor)],
   );
 }
@@ -37,7 +37,7 @@ export function selectExcuses(executor, { associationId, seasonId }, { isDecided
     `${SELECT_EXCUSES}
        AND ($3::boolean IS NULL OR (excuse.status <> 'pending') = $3)
        AND excuse.seq < $4
-     ORDER BY excuse.seq DESC LIMIT ${PAGE_SIZE + 1}`,
+     ORDER BY excuse.seq DESC LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, isDecided, getSeqBound(cursor)],
   );
 }

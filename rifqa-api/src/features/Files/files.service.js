@@ -59,7 +59,7 @@ export async function insertFile(executor, { associationId }, { fileName, conten
   return id;
 }
 
-export async function deleteFile(executor, { associationId }, fileId) {
+export async function deleteStoredFile(executor, { associationId }, fileId) {
   await executor.execute('DELETE FROM files WHERE (association_id, id) = ($1, $2)', [
     associationId,
     fileId,

@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const SELECT_LEDGER_ENTRIES = `
   SELECT entry.id, entry.seq, entry.season_id, entry.direction, entry.amount, entry.category,
@@ -23,7 +23,7 @@ export function selectLedgerEntries(executor, { associationId, seasonId }, filte
        AND ($4::text IS NULL OR entry.direction = $4)
        AND entry.seq < $5
      ORDER BY entry.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, filter.period, filter.direction, getSeqBound(filter.cursor)],
   );
 }

@@ -1,5 +1,5 @@
 import { buildOptionalCondition } from '../../utils/optionalCondition.js';
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const NOTE_COLUMNS = `
   follow_up.id, follow_up.seq, follow_up.student_id, follow_up.supervisor_id, follow_up.category,
@@ -21,7 +21,7 @@ export function selectNotes(executor, { associationId, seasonId }, { studentId, 
        AND ($4::text IS NULL OR follow_up.status = $4)
        AND follow_up.seq < $5
      ORDER BY follow_up.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, studentId, status, getSeqBound(cursor)],
   );
 }

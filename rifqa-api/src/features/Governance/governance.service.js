@@ -3,7 +3,7 @@ import { runIdempotentTransaction } from '../../middleware/idempotency.js';
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
 import {
-  deleteFile,
+  deleteStoredFile,
   insertFile,
   loadFileResponse,
   prepareDocument,
@@ -59,7 +59,7 @@ export async function updateGovernanceItem(context, itemId, changes, upload) {
 
     await queries.updateGovernanceItem(transaction, context, item);
     if (item.documentFileId !== storedItem.documentFileId) {
-      await deleteFile(transaction, context, storedItem.documentFileId);
+      await deleteStoredFile(transaction, context, storedItem.documentFileId);
     }
     return queries.selectGovernanceItem(transaction, context, itemId);
   });
@@ -69,7 +69,7 @@ export async function deleteGovernanceItem(context, itemId) {
   await changeItem(context, 'governanceItem.deleted', async (transaction) => {
     const item = requireFound(await queries.lockGovernanceItem(transaction, context, itemId));
     await queries.deleteGovernanceItem(transaction, context, itemId);
-    await deleteFile(transaction, context, item.documentFileId);
+    await deleteStoredFile(transaction, context, item.documentFileId);
     return item;
   });
 }

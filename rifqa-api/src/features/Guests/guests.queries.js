@@ -1,5 +1,5 @@
 import { normalizeSearchText } from 'rifqa-core';
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const GUEST_COLUMNS = `
   id, display_name, created_at, guest_expires_at AS expires_at, card_status = 'revoked' AS is_revoked`;
@@ -13,7 +13,7 @@ export function selectGuests(executor, { associationId }, cursor) {
        AND ($2::uuid IS NULL OR (guest_expires_at, id) <
          (SELECT guest_expires_at, id FROM people WHERE (association_id, id) = ($1, $2)))
      ORDER BY guest_expires_at DESC, id DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, cursor],
   );
 }

@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const POST_COLUMNS = `
   post.id, post.seq, post.season_id, post.type, post.title, post.body_md, post.person_id,
@@ -23,7 +23,7 @@ export function selectFeed(executor, { associationId, seasonId }, { memberId, ty
         WHERE (association_id, season_id) = ($1, $2) AND seq < $5
           AND type <> 'certificate' AND ($4::text IS NULL OR type = $4)
           AND ($3::uuid IS NOT NULL OR (type = 'news' AND person_id IS NULL))
-        ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1})
+        ORDER BY seq DESC LIMIT ${ROWS_PER_PAGE + 1})
        UNION ALL
        SELECT own.*, (
          SELECT json_build_object('template', template, 'language', language, 'signatory', signatory)
@@ -31,7 +31,7 @@ export function selectFeed(executor, { associationId, seasonId }, { memberId, ty
        FROM posts own
        WHERE (own.association_id, own.season_id, own.person_id) = ($1, $2, $3) AND own.seq < $5
          AND own.type = 'certificate' AND ($4 IS NULL OR own.type = $4)
-       ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}
+       ORDER BY seq DESC LIMIT ${ROWS_PER_PAGE + 1}
      ) post ${JOIN_PERSON}
      ORDER BY post.seq DESC`,
     [associationId, seasonId, memberId, type, getSeqBound(cursor)],

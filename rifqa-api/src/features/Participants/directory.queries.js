@@ -1,6 +1,6 @@
 // Reads of the people directory. Guests and erased people are never part of it.
 import { normalizeCode, normalizeSearchText } from 'rifqa-core';
-import { PAGE_SIZE } from '../../utils/pagination.js';
+import { ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const PERSON_COLUMNS = `
   person.id, person.association_id, person.role, person.display_name, person.avatar, person.email,
@@ -35,7 +35,7 @@ const SELECT_PEOPLE = `
     AND ($8::uuid IS NULL OR (person.search_name, person.id) >
       (SELECT search_name, id FROM people WHERE (association_id, id) = ($1, $8)))
   ORDER BY person.search_name, person.id
-  LIMIT ${PAGE_SIZE + 1}`;
+  LIMIT ${ROWS_PER_PAGE + 1}`;
 
 const toContainsPattern = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 

@@ -1,6 +1,11 @@
 import { recordAudit } from '../../utils/auditLog.js';
 import { requireFound } from '../../utils/requireFound.js';
-import { deleteFile, insertFile, loadFileResponse, prepareImage } from '../Files/files.service.js';
+import {
+  deleteStoredFile,
+  insertFile,
+  loadFileResponse,
+  prepareImage,
+} from '../Files/files.service.js';
 import { selectGovernanceItem, selectGovernanceItems } from '../Governance/governance.queries.js';
 import * as queries from './site.queries.js';
 
@@ -17,7 +22,8 @@ export async function updateAssociation(context, { removeLogo, ...changes }, upl
       ...changes,
       logoFileId,
     });
-    if (logoFileId !== stored.logoFileId) await deleteFile(transaction, context, stored.logoFileId);
+    if (logoFileId !== stored.logoFileId)
+      await deleteStoredFile(transaction, context, stored.logoFileId);
     await recordAudit(transaction, context, {
       action: 'site.updated',
       targetId: association.id,

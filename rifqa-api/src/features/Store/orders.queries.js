@@ -1,5 +1,5 @@
 import { buildOptionalCondition } from '../../utils/optionalCondition.js';
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 import { IMAGE_URL_COLUMN } from './items.queries.js';
 
 const ORDER_COLUMNS = `
@@ -25,7 +25,7 @@ export function selectOrders(executor, { associationId, seasonId }, filters) {
        AND ($5::text IS NULL OR starts_with(orders.code, $5))
        AND orders.seq < $6
      ORDER BY orders.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, status, buyerId, code, getSeqBound(cursor)],
   );
 }

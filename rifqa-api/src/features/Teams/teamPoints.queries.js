@@ -1,4 +1,4 @@
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const ENTRY_COLUMNS = `
   entry.id, entry.seq, entry.team_id, entry.points, entry.reason, entry.by_id AS by, entry.at,
@@ -50,10 +50,10 @@ export function selectPointEntries(executor, { associationId, seasonId }, { team
      CROSS JOIN LATERAL (
        SELECT * FROM team_point_entries
        WHERE (association_id, team_id) = ($1, team.id) AND seq < $4 AND undone_at IS NULL
-       ORDER BY seq DESC LIMIT ${PAGE_SIZE + 1}
+       ORDER BY seq DESC LIMIT ${ROWS_PER_PAGE + 1}
      ) entry
      WHERE (team.association_id, team.season_id) = ($1, $2) AND ($3::uuid IS NULL OR team.id = $3)
-     ORDER BY entry.seq DESC LIMIT ${PAGE_SIZE + 1}`,
+     ORDER BY entry.seq DESC LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, teamId, getSeqBound(cursor)],
   );
 }

@@ -1,5 +1,5 @@
 import { buildOptionalCondition } from '../../utils/optionalCondition.js';
-import { getSeqBound, PAGE_SIZE } from '../../utils/pagination.js';
+import { getSeqBound, ROWS_PER_PAGE } from '../../utils/pagination.js';
 
 const VIOLATION_COLUMNS = `
   violation.id, violation.seq, violation.person_id, violation.type, violation.due_coins,
@@ -16,7 +16,7 @@ export function selectViolations(executor, { associationId, seasonId }, { person
        AND ${buildOptionalCondition('violation.person_id = $3', personId)}
        AND violation.seq < $4
      ORDER BY violation.seq DESC
-     LIMIT ${PAGE_SIZE + 1}`,
+     LIMIT ${ROWS_PER_PAGE + 1}`,
     [associationId, seasonId, personId, getSeqBound(cursor)],
   );
 }

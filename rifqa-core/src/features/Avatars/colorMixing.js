@@ -16,7 +16,7 @@ export const darkenColor = (color, ratio = 0.16) => mixColors(color, '#2A1B2E', 
 
 export const lightenColor = (color, ratio = 0.6) => mixColors(color, '#FFF9EE', ratio);
 
-export function isLightColor(color) {
+export function isBrightColor(color) {
   const [red, green, blue] = parseChannels(color);
   return 0.299 * red + 0.587 * green + 0.114 * blue > 150;
 }

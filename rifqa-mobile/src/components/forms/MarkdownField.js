@@ -6,7 +6,7 @@ import { AppText } from '../display/AppText';
 import { Icon } from '../display/Icon';
 import { MarkdownView } from '../display/MarkdownView';
 import { Card } from '../layout/Card';
-import { FormField } from './FormField';
+import { BoundField } from './BoundField';
 import { Input } from './Input';
 import { SegmentedTabs } from './SegmentedTabs';
 
@@ -83,13 +83,13 @@ function MarkdownPreview({ markdown }) {
   );
 }
 
-/** A Markdown editor with a toolbar and a preview. It takes FormField's props. */
+/** A Markdown editor with a toolbar and a preview. It takes BoundField's props. */
 export function MarkdownField(fieldProps) {
   const { t } = useTranslation();
   const [mode, setMode] = useState('write');
   const modeOptions = MODES.map((value) => ({ value, label: t(`markdown.modes.${value}`) }));
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {({ value, ...control }) => (
         <>
           <SegmentedTabs options={modeOptions} value={mode} onChange={setMode} />
@@ -100,6 +100,6 @@ export function MarkdownField(fieldProps) {
           )}
         </>
       )}
-    </FormField>
+    </BoundField>
   );
 }

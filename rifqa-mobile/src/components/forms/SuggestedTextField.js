@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FormField } from './FormField';
+import { BoundField } from './BoundField';
 import { Input } from './Input';
 import { PillGroup } from './PillGroup';
 
@@ -8,7 +8,7 @@ export function SuggestedTextField({ suggestions, kind, ...fieldProps }) {
   const { t } = useTranslation();
   const options = suggestions.map((suggestion) => ({ value: suggestion, label: suggestion }));
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {({ value, onChange, hasError }) => (
         <>
           <PillGroup options={options} value={value} onChange={onChange} />
@@ -22,6 +22,6 @@ export function SuggestedTextField({ suggestions, kind, ...fieldProps }) {
           />
         </>
       )}
-    </FormField>
+    </BoundField>
   );
 }

@@ -1,8 +1,8 @@
-// Form-bound controls. Each takes FormField's `form`, `name`, `label`, `hint` and `className`.
+// Form-bound controls. Each takes BoundField's `form`, `name`, `label`, `hint` and `className`.
 import { dayField } from 'rifqa-core/fields';
 import { useFormatters } from '../../services/formatters';
 import { DateTimeInput } from './DateTimeInput';
-import { FormField } from './FormField';
+import { BoundField } from './BoundField';
 import { Input } from './Input';
 import { PillGroup } from './PillGroup';
 import { SwitchRow } from './SwitchRow';
@@ -11,7 +11,7 @@ const daySchema = dayField();
 
 export function TextField({ form, name, label, hint, className, ...inputProps }) {
   return (
-    <FormField form={form} name={name} label={label} hint={hint} className={className}>
+    <BoundField form={form} name={name} label={label} hint={hint} className={className}>
       {({ value, onChange, hasError }) => (
         <Input
           label={label}
@@ -21,25 +21,25 @@ export function TextField({ form, name, label, hint, className, ...inputProps })
           {...inputProps}
         />
       )}
-    </FormField>
+    </BoundField>
   );
 }
 
 export function ChoiceField({ options, ...fieldProps }) {
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {({ value, onChange }) => (
         <PillGroup label={fieldProps.label} options={options} value={value} onChange={onChange} />
       )}
-    </FormField>
+    </BoundField>
   );
 }
 
 export function SwitchField({ form, name, ...switchProps }) {
   return (
-    <FormField form={form} name={name}>
+    <BoundField form={form} name={name}>
       {({ value, onChange }) => <SwitchRow value={value} onChange={onChange} {...switchProps} />}
-    </FormField>
+    </BoundField>
   );
 }
 
@@ -47,20 +47,20 @@ export function SwitchField({ form, name, ...switchProps }) {
 export function DayField(fieldProps) {
   const { formatHijriDay } = useFormatters();
   return (
-    <FormField
+    <BoundField
       hint={(day) => (daySchema.safeParse(day).success ? formatHijriDay(day) : null)}
       {...fieldProps}
     >
       {(control) => <DateTimeInput mode="date" label={fieldProps.label} {...control} />}
-    </FormField>
+    </BoundField>
   );
 }
 
 /** An HH:mm field. */
 export function TimeField(fieldProps) {
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {(control) => <DateTimeInput mode="time" label={fieldProps.label} {...control} />}
-    </FormField>
+    </BoundField>
   );
 }

@@ -8,7 +8,7 @@ import { IconBadge } from '../display/IconBadge';
 import { RemoteImage } from '../display/RemoteImage';
 import { ListRow } from '../layout/ListRow';
 import { Button } from './Button';
-import { FormField } from './FormField';
+import { BoundField } from './BoundField';
 import { IconButton } from './IconButton';
 
 /** The icon shows through when a browser cannot decode the image, as with HEIC. */
@@ -61,7 +61,7 @@ function PickedFileRow({ file, leading, onRemove }) {
 export function ImageField({ currentUrl, ...fieldProps }) {
   const { t } = useTranslation();
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {({ value, onChange }) => (
         <View className="gap-2">
           {value ? (
@@ -90,14 +90,14 @@ export function ImageField({ currentUrl, ...fieldProps }) {
           </View>
         </View>
       )}
-    </FormField>
+    </BoundField>
   );
 }
 
 export function DocumentField({ mimeTypes = DOCUMENT_MIME_TYPES, ...fieldProps }) {
   const { t } = useTranslation();
   return (
-    <FormField {...fieldProps}>
+    <BoundField {...fieldProps}>
       {({ value, onChange }) =>
         value ? (
           <PickedFileRow
@@ -117,6 +117,6 @@ export function DocumentField({ mimeTypes = DOCUMENT_MIME_TYPES, ...fieldProps }
           </View>
         )
       }
-    </FormField>
+    </BoundField>
   );
 }

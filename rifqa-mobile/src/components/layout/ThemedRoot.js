@@ -6,11 +6,11 @@ import { applyTheme, getDirectionProps } from '../../services/appearance';
 import { useIsRtl } from '../../services/i18n';
 import { usePreferences } from '../../services/preferences';
 
-const ThemeContext = createContext(null);
+const AppearanceContext = createContext(null);
 
 /** Returns `{ colors, isDark, isRtl, direction }`. `colors` is for props that take no class. */
 export function useTheme() {
-  return useContext(ThemeContext);
+  return useContext(AppearanceContext);
 }
 
 export function ThemedRoot({ children }) {
@@ -31,11 +31,11 @@ export function ThemedRoot({ children }) {
   useLayoutEffect(() => applyTheme({ theme, resolvedTheme }), [theme, resolvedTheme]);
 
   return (
-    <ThemeContext value={value}>
+    <AppearanceContext value={value}>
       <View className="flex-1 bg-background" {...getDirectionProps(value.direction)}>
         <StatusBar style={value.isDark ? 'light' : 'dark'} />
         {children}
       </View>
-    </ThemeContext>
+    </AppearanceContext>
   );
 }

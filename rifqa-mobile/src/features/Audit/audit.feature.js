@@ -6,7 +6,7 @@ export const auditFeature = {
       titleKey: 'audit.title',
       icon: 'footsteps',
       permission: 'readAuditLog',
-      getComponent: () => require('./screens/AuditLogScreen').AuditLogScreen,
+      getComponent: () => require('./screens/AuditEntriesScreen').AuditEntriesScreen,
     },
   ],
 };

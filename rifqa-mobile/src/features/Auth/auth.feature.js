@@ -32,7 +32,7 @@ export const authFeature = {
       path: 'reset-password',
       titleKey: 'auth.password.resetTitle',
       permission: 'anyone',
-      getComponent: () => require('./screens/ResetPasswordScreen').ResetPasswordScreen,
+      getComponent: () => require('./screens/PasswordRecoveryScreen').PasswordRecoveryScreen,
     },
     {
       name: 'SetPassword',

@@ -6,7 +6,7 @@ export const scanFeature = {
       titleKey: 'scan.title',
       icon: 'scan-circle',
       permission: 'staff',
-      getComponent: () => require('./screens/ScanScreen').ScanScreen,
+      getComponent: () => require('./screens/CardScanScreen').CardScanScreen,
     },
   ],
 };

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { DateTimeInput } from '../../../components/forms/DateTimeInput';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { Sheet } from '../../../components/layout/Sheet';
 import { Button } from '../../../components/forms/Button';

@@ -5,7 +5,7 @@ import {
   AVATAR_COLOR_SLOTS,
   AVATAR_MODELS,
   FIXED_AVATAR_COLORS,
-  isLightColor,
+  isBrightColor,
 } from 'rifqa-core/Avatars';
 import { AppText } from '../../../components/display/AppText';
 import { Icon } from '../../../components/display/Icon';
@@ -31,7 +31,7 @@ function SlotTab({ label, color, isSelected, onPress }) {
 }
 
 function Swatch({ color, ...optionProps }) {
-  const checkColor = isLightColor(color) ? FIXED_AVATAR_COLORS.ink : FIXED_AVATAR_COLORS.white;
+  const checkColor = isBrightColor(color) ? FIXED_AVATAR_COLORS.ink : FIXED_AVATAR_COLORS.white;
   return (
     <View className="w-[16.6%] items-center">
       <PictureOption {...optionProps}>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Tag } from '../../../components/display/Tag';
 import { Button } from '../../../components/forms/Button';
 import { ChoiceField, SwitchField } from '../../../components/forms/fields';
-import { FormField } from '../../../components/forms/FormField';
+import { BoundField } from '../../../components/forms/BoundField';
 import { Section } from '../../../components/layout/Section';
 import { PeoplePickerSheet } from '../../Participants/components/PeoplePickerSheet';
 import { useTeams } from '../../Teams/teams.hooks';
@@ -43,7 +43,7 @@ export function RecipientFields({ form }) {
         />
       )}
       {includesAllStudents ? null : (
-        <FormField form={form} name="personIds">
+        <BoundField form={form} name="personIds">
           {() => (
             <>
               <Button
@@ -59,7 +59,7 @@ export function RecipientFields({ form }) {
               </View>
             </>
           )}
-        </FormField>
+        </BoundField>
       )}
       {isPickerOpen ? (
         <PeoplePickerSheet

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CERTIFICATE_TEMPLATE_NAMES } from 'rifqa-core/Certificates';
 import { AppText } from '../../../components/display/AppText';
-import { FormField } from '../../../components/forms/FormField';
+import { BoundField } from '../../../components/forms/BoundField';
 import { PictureOption } from '../../../components/forms/PictureOption';
 import { CertificateArtwork } from './CertificateArtwork';
 
 export function TemplateField({ form }) {
   const { t } = useTranslation();
   return (
-    <FormField form={form} name="template">
+    <BoundField form={form} name="template">
       {({ value, onChange }) => (
         <View role="radiogroup" aria-label={t('certificates.template')} className="flex-row">
           {CERTIFICATE_TEMPLATE_NAMES.map((template) => (
@@ -28,6 +28,6 @@ export function TemplateField({ form }) {
           ))}
         </View>
       )}
-    </FormField>
+    </BoundField>
   );
 }

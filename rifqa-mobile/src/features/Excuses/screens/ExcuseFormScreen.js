@@ -4,7 +4,7 @@ import { MINUTE_MS } from 'rifqa-core';
 import { excuseSchema, listExcusableActivities } from 'rifqa-core/Excuses';
 import { QueryView } from '../../../components/feedback/QueryView';
 import { StateMessage } from '../../../components/feedback/StateMessage';
-import { FormField } from '../../../components/forms/FormField';
+import { BoundField } from '../../../components/forms/BoundField';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { useSchemaForm } from '../../../components/forms/schemaForm';
 import { SuggestedTextField } from '../../../components/forms/SuggestedTextField';
@@ -32,7 +32,12 @@ function ExcuseFields({ form, activities }) {
   }
   return (
     <>
-      <FormField form={form} name="activityId" label={t('excuses.activity')} hint={getActivityHint}>
+      <BoundField
+        form={form}
+        name="activityId"
+        label={t('excuses.activity')}
+        hint={getActivityHint}
+      >
         {({ value, onChange }) => (
           <ActivityChoice
             label={t('excuses.activity')}
@@ -41,7 +46,7 @@ function ExcuseFields({ form, activities }) {
             onChange={onChange}
           />
         )}
-      </FormField>
+      </BoundField>
       <SuggestedTextField
         form={form}
         name="reason"

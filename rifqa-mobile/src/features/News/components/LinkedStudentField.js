@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/forms/Button';
-import { FormField } from '../../../components/forms/FormField';
+import { BoundField } from '../../../components/forms/BoundField';
 import { IconButton } from '../../../components/forms/IconButton';
 import { PersonPickerSheet } from '../../Participants/components/PersonPickerSheet';
 import { PersonRow } from '../../Participants/components/PersonRow';
@@ -23,7 +23,7 @@ export function LinkedStudentField({ form, post }) {
 
   return (
     <>
-      <FormField form={form} name="personId" label={t('news.student')}>
+      <BoundField form={form} name="personId" label={t('news.student')}>
         {({ value, onChange }) =>
           value ? (
             <PersonRow
@@ -45,7 +45,7 @@ export function LinkedStudentField({ form, post }) {
             />
           )
         }
-      </FormField>
+      </BoundField>
       {isPickerOpen ? (
         <PersonPickerSheet
           title={t('news.linkStudent')}

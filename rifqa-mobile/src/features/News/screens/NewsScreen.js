@@ -7,7 +7,7 @@ import { IconButton } from '../../../components/forms/IconButton';
 import { ListScreen } from '../../../components/layout/ListScreen';
 import { usePerson } from '../../../services/accountStore';
 import { useWritePermission } from '../../../services/seasonStatus';
-import { PostCard } from '../components/PostCard';
+import { FeedEntryCard } from '../components/FeedEntryCard';
 import { usePosts } from '../news.hooks';
 
 const FILTERS = {
@@ -42,7 +42,10 @@ export function NewsScreen({ navigation }) {
         />
       }
       renderItem={(post) => (
-        <PostCard post={post} onEdit={canPublish ? () => openForm({ postId: post.id }) : null} />
+        <FeedEntryCard
+          post={post}
+          onEdit={canPublish ? () => openForm({ postId: post.id }) : null}
+        />
       )}
     >
       {filterOptions.length > 1 ? (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/forms/Button';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { Sheet } from '../../../components/layout/Sheet';
 

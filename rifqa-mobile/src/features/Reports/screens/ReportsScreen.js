@@ -4,7 +4,7 @@ import { EXPORT_KINDS } from 'rifqa-core/Reports';
 import { AppText } from '../../../components/display/AppText';
 import { IconBadge } from '../../../components/display/IconBadge';
 import { Button } from '../../../components/forms/Button';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { Card } from '../../../components/layout/Card';
 import { ListRow } from '../../../components/layout/ListRow';

@@ -5,7 +5,7 @@ import { ROSTER_FIELDS, ROSTER_SEPARATORS } from 'rifqa-core/RosterImport';
 import { AppText } from '../../../components/display/AppText';
 import { Tag } from '../../../components/display/Tag';
 import { Button } from '../../../components/forms/Button';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { Stepper } from '../../../components/forms/Stepper';
 import { ListRow } from '../../../components/layout/ListRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../../components/display/IconBadge';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { ListRow } from '../../../components/layout/ListRow';
 import { ColumnMatchSheet } from './ColumnMatchSheet';

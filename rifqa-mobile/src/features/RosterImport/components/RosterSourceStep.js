@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/display/AppText';
 import { StateMessage } from '../../../components/feedback/StateMessage';
 import { Button } from '../../../components/forms/Button';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { Input } from '../../../components/forms/Input';
 import { SegmentedTabs } from '../../../components/forms/SegmentedTabs';
 import { Card } from '../../../components/layout/Card';

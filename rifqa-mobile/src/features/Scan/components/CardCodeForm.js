@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cardEntrySchema } from 'rifqa-core/Scan';
-import { FormField } from '../../../components/forms/FormField';
+import { BoundField } from '../../../components/forms/BoundField';
 import { Input } from '../../../components/forms/Input';
 import { submitForm, useSchemaForm } from '../../../components/forms/schemaForm';
 import { SubmitButton } from '../../../components/forms/SubmitButton';
@@ -18,7 +18,7 @@ export function CardCodeForm({ onSubmit }) {
   });
 
   return (
-    <FormField form={form} name="cardCode" label={t('scan.cardCode')}>
+    <BoundField form={form} name="cardCode" label={t('scan.cardCode')}>
       {({ value, onChange, hasError }) => (
         <View className="flex-row gap-2">
           <View className="flex-1">
@@ -36,6 +36,6 @@ export function CardCodeForm({ onSubmit }) {
           <SubmitButton form={form} label={t('scan.findCard')} />
         </View>
       )}
-    </FormField>
+    </BoundField>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FieldFrame } from '../../../components/forms/FormField';
+import { FieldFrame } from '../../../components/forms/BoundField';
 import { PillGroup } from '../../../components/forms/PillGroup';
 import { usePreferences } from '../../../services/preferences';
 

@@ -25,7 +25,7 @@ export function FieldFrame({ label, hint, error, className = '', children }) {
  * Binds field `name` of `form` to `children({ value, onChange, hasError })`.
  * `hint` is text, or a function of the value.
  */
-export function FormField({ form, name, hint, children, ...frameProps }) {
+export function BoundField({ form, name, hint, children, ...frameProps }) {
   return (
     <form.Field name={name}>
       {({ state, handleChange }) => (

@@ -9,7 +9,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { isolateLtr } from '../../../services/formatters';
 import { useRequestPasswordReset } from '../auth.hooks';
 
-export function ResetPasswordScreen({ navigation }) {
+export function PasswordRecoveryScreen({ navigation }) {
   const { t } = useTranslation();
   const requestReset = useRequestPasswordReset();
   const form = useSchemaForm({

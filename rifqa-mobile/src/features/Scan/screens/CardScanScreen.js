@@ -197,7 +197,7 @@ function CardScanner() {
   );
 }
 
-export function ScanScreen({ navigation }) {
+export function CardScanScreen({ navigation }) {
   const { t } = useTranslation();
   const canManageSeasons = usePermission('manageSeasons');
   const seasonsAction = {

@@ -13,7 +13,7 @@ import { AuditFilterBar } from '../components/AuditFilterBar';
 
 const EMPTY_FILTERS = { search: '', actorId: '', action: '', fromDay: '', toDay: '' };
 
-export function AuditLogScreen() {
+export function AuditEntriesScreen() {
   const { t } = useTranslation();
   const { getDay } = useFormatters();
   const today = getDay(useNow(HOUR_MS));

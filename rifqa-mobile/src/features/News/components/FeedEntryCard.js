@@ -66,7 +66,7 @@ const POST_STYLES = {
 };
 
 /** `onEdit` adds an edit button. */
-export function PostCard({ post, onEdit }) {
+export function FeedEntryCard({ post, onEdit }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { icon, tone, Content } = POST_STYLES[post.type];
