@@ -20,3 +20,14 @@ test('an export downloads as a named workbook', async ({ association, openApp })
   await clickControl(page, 'Export Participants');
   expect((await downloadPromise).suggestedFilename()).toBe('Participants.xlsx');
 });
+
+test("the English report carries the association's English name", async ({
+  association,
+  openApp,
+}) => {
+  const admin = await association.addPerson('admin');
+  await admin.api.patch('/association', { englishName: 'Hope Youth Society' });
+  const page = await openApp({ person: admin, path: 'reports' });
+  await clickControl(page, 'Create the PDF');
+  await expect(page.locator('#print-frame')).toHaveAttribute('srcdoc', /Hope Youth Society/);
+});

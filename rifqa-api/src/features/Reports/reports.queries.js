@@ -93,7 +93,8 @@ export function selectSeasonTotals(executor, { associationId, seasonId, now }) {
        SELECT id, type FROM activities
        WHERE (association_id, season_id, status) = ($1, $2, 'scheduled') AND starts_at <= $3
      )
-     SELECT (SELECT count(*) FROM held WHERE type = 'activity') AS held_activity_count,
+     SELECT (SELECT english_name FROM associations WHERE id = $1) AS association_english_name,
+            (SELECT count(*) FROM held WHERE type = 'activity') AS held_activity_count,
             (SELECT count(*) FROM held WHERE type = 'trip') AS held_trip_count,
             (SELECT count(*) FROM held
              JOIN attendance ON (association_id, activity_id, status) = ($1, held.id, 'present')

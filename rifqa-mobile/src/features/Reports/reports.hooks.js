@@ -9,9 +9,11 @@ import { buildReportDocument } from './reportDocument';
 const REPORT_TIMEOUT_MS = 60_000;
 
 export function useShareReport(language) {
-  const { associationName } = usePerson();
+  const person = usePerson();
   return useApiMutation(async (api) => {
     const report = await api.get('/season/report', {}, { timeout: REPORT_TIMEOUT_MS });
+    const englishName = language === 'en' ? report.associationEnglishName : null;
+    const associationName = englishName ?? person.associationName;
     await shareDocumentAsPdf(buildReportDocument({ report, associationName, language }));
   });
 }
