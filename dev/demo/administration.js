@@ -107,7 +107,7 @@ async function seedExpenses({ server, admin, students, getInstant }) {
 }
 
 async function seedPrizes({ server, committees, supervisors, students, getInstant }) {
-  server.clock.set(getInstant(-3, '18:00'));
+  server.clock.set(getInstant(-1, '21:00'));
   const prize = { committeeId: committees[0].id, note: 'جائزة مسابقة القراءة' };
   for (const [student, amount] of [
     [students[6], 80],

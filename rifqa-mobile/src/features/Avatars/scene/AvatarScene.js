@@ -13,6 +13,8 @@ import { createTurntable } from './turntable';
 
 const CAMERA = { position: [0, 0.9, 7.2], fov: 25 };
 const DRAG_THRESHOLD_POINTS = 6;
+// Not 0: Android may skip drawing a transparent view, and its GL surface needs a first draw.
+const HIDDEN_OPACITY = 0.01;
 
 function RotatingCharacter({ avatar, turntable, onFrame }) {
   const groupRef = useRef(null);
@@ -55,7 +57,7 @@ export default function AvatarScene({ avatar, fallback }) {
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} className="absolute inset-0">
-        <View style={{ flex: 1, pointerEvents: 'none' }}>
+        <View style={{ flex: 1, pointerEvents: 'none', opacity: hasRendered ? 1 : HIDDEN_OPACITY }}>
           <Canvas flat camera={CAMERA} frameloop={isMotionReduced ? 'demand' : 'always'}>
             <hemisphereLight args={['#FFFFFF', '#DDCFCB', 2.3]} />
             <directionalLight position={[-3, 4, 6]} intensity={1.3} color="#FFF6EA" />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { translateCityName } from 'rifqa-core/Seasons';
 import { AppText } from '../../../components/display/AppText';
 import { Screen } from '../../../components/layout/Screen';
 import { AlertPermissionBanner } from '../../Alerts/components/AlertPermissionBanner';
@@ -15,10 +16,10 @@ function renderAdhanToggle(name) {
 }
 
 function PrayerTimes({ season }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { today } = usePrayerDay(season);
   return (
-    <Screen title={t('prayer.title')} subtitle={season.city}>
+    <Screen title={t('prayer.title')} subtitle={translateCityName(season.city, i18n.language)}>
       <AlertPermissionBanner />
       <NextPrayerCard location={season} />
       <DayHeading day={today} today={today} />
