@@ -16,7 +16,6 @@ await runCommand(async () => {
   const mailer = settings.smtpUrl ? createMailer(settings) : null;
   const server = await startServer({ settings, logger, mailer });
   await server.jobQueue.start();
-  logger.info({ url: server.url }, 'Listening');
-
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.stop());
+  logger.info({ url: server.url }, 'Listening');
 });

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, IncomingMessage, ServerResponse } from 'node:http';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Listens, and returns `{ url, mountApp, close }`. */
 export async function startHttpServer({ host, port }) {
@@ -22,9 +23,16 @@ export async function startHttpServer({ host, port }) {
 
   async function close() {
     const timer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    // close() ends only the connections that are idle now. A busy keep-alive connection would go on
+    // taking requests until the timeout cut one off.
+    server.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
+    const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     server.close();
     await once(server, 'close');
     clearTimeout(timer);
+    clearInterval(idleTimer);
   }
 
   const hostname = host === '0.0.0.0' ? 'localhost' : host;

@@ -3,7 +3,7 @@
 // The y axis points up, and a character faces +z.
 
 export const { PI } = Math;
-export const HORIZONTAL_ROTATION = [PI / 2, 0, 0];
+const HORIZONTAL_ROTATION = [PI / 2, 0, 0];
 
 /** `options.motion` names an entry of MOTIONS. */
 export const createGroup = (options, ...children) => ({
